@@ -1,0 +1,46 @@
+import axios from 'axios';
+import { strFromU8, strToU8 } from 'fflate';
+import { createFakeStore } from './fakeStore';
+
+const IS_LATIN_1 = true;
+
+/**
+ * Builds a `LocalFile` from `text` or `bytes`. Its data URI holds the content, so the file can be
+ * shown as an image and lasts as long as any stored reference to it.
+ */
+export function createFakeFile({ name, mimeType, text, bytes = strToU8(text) }) {
+  const uri = `data:${mimeType};base64,${btoa(strFromU8(bytes, IS_LATIN_1))}`;
+  return { uri, name, mimeType, sizeBytes: bytes.length };
+}
+
+async function readBytes({ uri }) {
+  return strToU8(atob(uri.slice(uri.indexOf(',') + 1)), IS_LATIN_1);
+}
+
+export function createFakeFiles({ storage } = {}) {
+  const store = createFakeStore({ stagedNames: [] }, { name: 'files', storage });
+
+  return {
+    readBytes,
+    async stageFile(file) {
+      store.setState(({ stagedNames }) => ({ stagedNames: [...stagedNames, file.name] }));
+      return file;
+    },
+    async removeFile(file) {
+      store.setState(({ stagedNames }) => ({
+        stagedNames: stagedNames.filter((name) => name !== file.name),
+      }));
+    },
+    async createFormPart(file) {
+      return new File([await readBytes(file)], file.name, { type: file.mimeType });
+    },
+    writeTemporaryFile: async (file) => createFakeFile(file),
+    async downloadFile({ name, mimeType, url, headers }) {
+      const { data } = await axios.get(url, { headers, responseType: 'arraybuffer' });
+      return createFakeFile({ name, mimeType, bytes: new Uint8Array(data) });
+    },
+
+    // Controls
+    listStagedNames: () => store.getState().stagedNames,
+  };
+}
