@@ -1,0 +1,40 @@
+// Command server runs the Paceflock API in production. docs/configuration.md lists its variables.
+package main
+
+import (
+	"context"
+	"fmt"
+	"log/slog"
+	"os"
+	"os/signal"
+	"syscall"
+	_ "time/tzdata" // Sessions name IANA time zones, which a minimal host does not have.
+
+	"github.com/caarlos0/env/v11"
+
+	"paceflock/server/internal/app"
+	"paceflock/server/internal/clock"
+	"paceflock/server/internal/config"
+)
+
+func main() {
+	if err := run(); err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func run() error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+
+	cfg, err := config.Load(env.ToMap(os.Environ()))
+	if err != nil {
+		return err
+	}
+	return app.Run(ctx, app.Options{
+		Config: cfg,
+		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
+		Clock:  clock.System{},
+	})
+}

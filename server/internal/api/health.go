@@ -1,0 +1,26 @@
+package api
+
+import (
+	"context"
+	"time"
+
+	"paceflock/server/internal/api/oapi"
+	"paceflock/server/internal/apperror"
+)
+
+const healthTimeout = 2 * time.Second
+
+func (s *server) GetHealth(c context.Context, _ oapi.GetHealthRequestObject) (oapi.GetHealthResponseObject, error) {
+	ctx, _ := unwrapContext(c)
+	ctx, cancel := context.WithTimeout(ctx, healthTimeout)
+	defer cancel()
+
+	if s.Pool.PingContext(ctx) != nil {
+		return nil, apperror.Unavailable("database_unavailable", "PostgreSQL is unreachable")
+	}
+	status := oapi.HealthStatusOk
+	if s.Redis.Ping(ctx).Err() != nil {
+		status = oapi.HealthStatusDegraded
+	}
+	return oapi.GetHealth200JSONResponse{Status: status}, nil
+}

@@ -1,0 +1,12 @@
+package api
+
+import (
+	"paceflock/server/internal/account"
+	"paceflock/server/internal/media"
+)
+
+// Services holds the domain services that handlers call.
+type Services struct {
+	Accounts *account.Service
+	Media    *media.Service
+}

@@ -1,0 +1,23 @@
+package app
+
+import (
+	"paceflock/server/internal/account"
+	"paceflock/server/internal/api"
+	"paceflock/server/internal/media"
+)
+
+// buildServices creates the domain services, each after those that it depends on.
+func (a *App) buildServices() api.Services {
+	var s api.Services
+	s.Media = media.NewService(a.DB, a.Limiter, a.Config.MediaDirectory)
+	s.Accounts = &account.Service{
+		DB:             a.DB,
+		Clock:          a.Clock,
+		Limiter:        a.Limiter,
+		Media:          s.Media,
+		JWTSecret:      []byte(a.Config.JWTSecret),
+		AccessTokenTTL: a.Config.AccessTokenTTL,
+		BcryptCost:     a.Config.BcryptCost,
+	}
+	return s
+}

@@ -1,0 +1,106 @@
+// Package database opens and migrates PostgreSQL, and runs transactions.
+package database
+
+import (
+	"context"
+	"database/sql"
+	"errors"
+	"fmt"
+	"log/slog"
+	"time"
+
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgtype"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/pressly/goose/v3"
+	"github.com/pressly/goose/v3/lock"
+	"gorm.io/driver/postgres"
+	"gorm.io/gorm"
+	gormlogger "gorm.io/gorm/logger"
+
+	"paceflock/server/internal/clock"
+	"paceflock/server/migrations"
+)
+
+const (
+	connectTimeout      = 10 * time.Second
+	slowQueryThreshold  = time.Second
+	uniqueViolationCode = "23505"
+)
+
+// GORM's Scan logs through this package variable and ignores ParameterizedQueries. Parameters
+// hold coordinates and email addresses, which must stay out of logs.
+func init() {
+	gormlogger.RecorderParamsFilter = func(_ context.Context, query string, _ ...any) (string, []any) {
+		return query, nil
+	}
+}
+
+// OpenPool returns a pool of at most maxConnections connections. It connects on first use.
+func OpenPool(databaseURL string, maxConnections int) (*sql.DB, error) {
+	connConfig, err := pgx.ParseConfig(databaseURL)
+	if err != nil {
+		return nil, fmt.Errorf("parse DATABASE_URL: %w", err)
+	}
+	connConfig.ConnectTimeout = connectTimeout
+
+	pool := stdlib.OpenDB(*connConfig, stdlib.OptionAfterConnect(configureConnection))
+	pool.SetMaxOpenConns(maxConnections)
+	pool.SetMaxIdleConns(maxConnections)
+	pool.SetConnMaxIdleTime(time.Minute)
+	return pool, nil
+}
+
+func configureConnection(ctx context.Context, conn *pgx.Conn) error {
+	conn.TypeMap().RegisterType(&pgtype.Type{
+		Name:  "timestamptz",
+		OID:   pgtype.TimestamptzOID,
+		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
+	})
+	// The high cost estimates of PostGIS functions trigger JIT compilation of short queries.
+	_, err := conn.Exec(ctx, "SET TIME ZONE 'UTC'; SET jit = off")
+	return err
+}
+
+// NewGORM wraps pool. GORM fills CreatedAt and UpdatedAt fields from clk.
+func NewGORM(pool *sql.DB, clk clock.Clock, logger *slog.Logger) (*gorm.DB, error) {
+	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
+		NowFunc:                clk.Now,
+		SkipDefaultTransaction: true,
+		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
+			LogLevel:                  gormlogger.Warn,
+			SlowThreshold:             slowQueryThreshold,
+			ParameterizedQueries:      true,
+			IgnoreRecordNotFoundError: true,
+		}),
+	})
+	if err != nil {
+		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
+	}
+	return db, nil
+}
+
+// Migrate applies the pending migrations under an advisory lock, so instances can start together.
+func Migrate(ctx context.Context, pool *sql.DB) error {
+	const retryIntervalS, maxRetryCount = 1, 600
+	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(retryIntervalS, maxRetryCount))
+	if err != nil {
+		return fmt.Errorf("create migration lock: %w", err)
+	}
+	provider, err := goose.NewProvider(goose.DialectPostgres, pool, migrations.Files,
+		goose.WithSessionLocker(locker), goose.WithAllowOutofOrder(true))
+	if err != nil {
+		return fmt.Errorf("load migrations: %w", err)
+	}
+	if _, err := provider.Up(ctx); err != nil {
+		return fmt.Errorf("apply migrations: %w", err)
+	}
+	return nil
+}
+
+// IsUniqueViolation reports whether err is a violation of the named unique constraint or index.
+func IsUniqueViolation(err error, constraint string) bool {
+	pgErr, ok := errors.AsType[*pgconn.PgError](err)
+	return ok && pgErr.Code == uniqueViolationCode && pgErr.ConstraintName == constraint
+}
