@@ -62,3 +62,8 @@ export function getBoundsAround(center, radiusM) {
     offsetCoordinate(center, radiusM, radiusM),
   ]);
 }
+
+/** Returns the straight-line speed between two coordinates that have a time `t` in milliseconds. */
+export function getSpeedMps(from, to) {
+  return getDistanceM(from, to) / ((to.t - from.t) / 1000);
+}
