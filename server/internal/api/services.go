@@ -3,10 +3,12 @@ package api
 import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/session"
 )
 
 // Services holds the domain services that handlers call.
 type Services struct {
 	Accounts *account.Service
 	Media    *media.Service
+	Sessions *session.Service
 }

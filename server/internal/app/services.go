@@ -4,6 +4,7 @@ import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/session"
 )
 
 // buildServices creates the domain services, each after those that it depends on.
@@ -19,5 +20,6 @@ func (a *App) buildServices() api.Services {
 		AccessTokenTTL: a.Config.AccessTokenTTL,
 		BcryptCost:     a.Config.BcryptCost,
 	}
+	s.Sessions = session.NewService(a.DB)
 	return s
 }

@@ -1,5 +1,7 @@
 package track
 
+import "slices"
+
 // Batch holds consecutive points as parallel arrays, the form in which they are
 // uploaded and stored. The CBOR keys are a storage format: never reuse one.
 type Batch struct {
@@ -63,4 +65,13 @@ func (b Batch) ToTrack() Track {
 		points[index].StartsLine = true
 	}
 	return points
+}
+
+// SplitBatches cuts the track into batches of at most MaxBatchPointCount points.
+func (t Track) SplitBatches() []Batch {
+	var batches []Batch
+	for points := range slices.Chunk(t, MaxBatchPointCount) {
+		batches = append(batches, NewBatch(points))
+	}
+	return batches
 }

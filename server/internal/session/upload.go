@@ -1,0 +1,122 @@
+package session
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+	_ "time/tzdata" // Local dates must not depend on the host having a zone database.
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
+
+	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/database"
+	"paceflock/server/internal/model"
+	"paceflock/server/internal/track"
+)
+
+// The start is not compared with the server's time, because a phone with a
+// wrong clock must still be able to upload.
+const (
+	minStartYear = 1970
+	maxStartYear = 2199
+)
+
+// StartUpload opens an upload under the phone's ID. Repeating it changes nothing.
+func (s *Service) StartUpload(ctx context.Context, userID, id uuid.UUID, startedAt time.Time, timeZone string) error {
+	if year := startedAt.UTC().Year(); year < minStartYear || year > maxStartYear {
+		return apperror.Invalid("startedAt", fmt.Sprintf("must be in the years %d to %d", minStartYear, maxStartYear))
+	}
+	if _, err := computeLocalDate(startedAt, timeZone); err != nil {
+		return err
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
+		upload := model.SessionUpload{ID: id, UserID: userID, IsOpen: true, StartedAt: &startedAt, TimeZone: &timeZone}
+		if err := createUploadIfAbsent(tx, upload); err != nil {
+			return err
+		}
+		_, err := lockLiveUpload(tx, userID, id)
+		return err
+	})
+}
+
+// SaveBatch stores or replaces one batch. After the finish it changes nothing.
+func (s *Service) SaveBatch(ctx context.Context, userID, id uuid.UUID, index int, batch track.Batch) error {
+	if index >= track.MaxBatchCount {
+		return newTooManyBatchesError()
+	}
+	if err := batch.Validate(); err != nil {
+		return toAppError(err)
+	}
+	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
+		upload, err := lockLiveUpload(tx, userID, id)
+		if err != nil || !upload.IsOpen {
+			return err
+		}
+		return saveBatch(tx, id, index, batch)
+	})
+}
+
+func newTooManyBatchesError() error {
+	return apperror.TooLarge("session_too_large",
+		fmt.Sprintf("a session is limited to %d points in %d batches", track.MaxPointCount, track.MaxBatchCount))
+}
+
+func computeLocalDate(instant time.Time, timeZone string) (time.Time, error) {
+	location, err := time.LoadLocation(timeZone)
+	// LoadLocation gives these two names a meaning of its own.
+	if err != nil || timeZone == "" || timeZone == "Local" {
+		return time.Time{}, apperror.Invalid("timeZone", "must be an IANA time zone name")
+	}
+	year, month, day := instant.In(location).Date()
+	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC), nil
+}
+
+func createUploadIfAbsent(tx *gorm.DB, upload model.SessionUpload) error {
+	if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&upload).Error; err != nil {
+		return fmt.Errorf("create upload: %w", err)
+	}
+	return nil
+}
+
+func lockUpload(tx *gorm.DB, userID, id uuid.UUID) (*model.SessionUpload, error) {
+	var upload model.SessionUpload
+	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
+		Take(&upload, "id = ? AND user_id = ?", id, userID).Error
+	if errors.Is(err, gorm.ErrRecordNotFound) {
+		return nil, apperror.NotFound("session")
+	}
+	if err != nil {
+		return nil, fmt.Errorf("lock upload: %w", err)
+	}
+	return &upload, nil
+}
+
+// lockLiveUpload is lockUpload that rejects a tombstone.
+func lockLiveUpload(tx *gorm.DB, userID, id uuid.UUID) (*model.SessionUpload, error) {
+	upload, err := lockUpload(tx, userID, id)
+	if err != nil {
+		return nil, err
+	}
+	if !upload.IsOpen && upload.SessionID == nil {
+		return nil, apperror.Gone("session_discarded", "the session was discarded")
+	}
+	return upload, nil
+}
+
+// closeUpload points an upload at the session that holds its effort, or makes
+// it a tombstone when sessionID is nil. Its batches remain only if it became a
+// session itself.
+func closeUpload(tx *gorm.DB, id uuid.UUID, sessionID *uuid.UUID) error {
+	err := tx.Model(&model.SessionUpload{}).Where("id = ?", id).
+		Updates(map[string]any{"is_open": false, "started_at": nil, "time_zone": nil, "session_id": sessionID}).Error
+	if err != nil {
+		return fmt.Errorf("close upload: %w", err)
+	}
+	if sessionID != nil && *sessionID == id {
+		return nil
+	}
+	return deleteBatches(tx, id)
+}
