@@ -28,7 +28,7 @@ export function createAccumulator({ mode, isAutoPauseEnabled = true }) {
   function addSample(sample, startsLine) {
     if (sampleCount === MAX_POINT_COUNT) return;
     if (startsLine) {
-      line?.updateTail();
+      line?.close();
       line = createLineAccumulator({ points, isAutoPauseEnabled });
     }
     line.addSample(sample);
@@ -60,6 +60,7 @@ export function createAccumulator({ mode, isAutoPauseEnabled = true }) {
         modeChanges.push({ mode: command.mode, startS });
       } else if (command.type === 'pause' && !isPaused) {
         fixFilter.endLine();
+        line?.close();
         isPaused = true;
         lastActiveT = t;
       } else if (command.type === 'resume' && isPaused) {
@@ -76,7 +77,7 @@ export function createAccumulator({ mode, isAutoPauseEnabled = true }) {
     },
 
     /**
-     * Returns the live state. `points` is always the same array, whose last minute is provisional.
+     * Returns the live state. `points` is always the same array, whose last 40 s are provisional.
      * `uncountedSinceT` is the time from which moving time runs but is not yet in `points`.
      */
     getSnapshot() {
@@ -94,7 +95,6 @@ export function createAccumulator({ mode, isAutoPauseEnabled = true }) {
 
     /** Returns the `Track` up to the last pause, which must precede this call. */
     getTrack() {
-      line?.updateTail();
       return buildTrack([...points], modeChanges, Math.ceil(lastActiveT / 1000));
     },
   };

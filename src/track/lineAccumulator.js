@@ -2,13 +2,13 @@ import { isIntervalMoving, MAX_DRIFT_M } from './autoPause';
 import { isSignalGap } from './fixFilter';
 import { getDistanceM } from './geometry';
 import { getTotals, roundTo } from './points';
-import { POSITION_WINDOW_MS, smoothAltitude, smoothPosition } from './smoothing';
+import { ALTITUDE_WINDOW_MS, createSmoothedLine, smoothAltitude } from './smoothing';
 
 const MIN_STEP_M = 5;
 const GAIN_HYSTERESIS_M = 3;
 
-/** Longer than the look-ahead of smoothing and auto-pause together. */
-const FINALIZATION_DELAY_MS = 60_000;
+/** The longest look-ahead of smoothing and auto-pause. */
+const FINALIZATION_DELAY_MS = ALTITUDE_WINDOW_MS;
 
 /**
  * Distance is a sum of straight steps of at least `MIN_STEP_M`. No step ends during a stop, so a
@@ -50,29 +50,19 @@ function resetReferences(state, position, altM) {
 export function createLineAccumulator({ points, isAutoPauseEnabled }) {
   const firstPointIndex = points.length;
   const samples = [];
-  const finalPositions = [];
-  const line = { samples, getPosition };
+  const line = createSmoothedLine(samples);
   const finalState = { ...getTotals(points), isMoving: true };
   let finalCount = 0;
+  let tailState = null;
 
-  function getAgeMs(index) {
-    return samples.at(-1).t - samples[index].t;
-  }
-
-  function getPosition(index) {
-    if (getAgeMs(index) < POSITION_WINDOW_MS) return smoothPosition(samples, index);
-    finalPositions[index] ??= smoothPosition(samples, index);
-    return finalPositions[index];
-  }
-
-  function measureSample(state, index) {
+  function measureSample(state, index, altM) {
     const sample = samples[index];
     const previous = samples[index - 1];
-    const position = getPosition(index);
-    const altM = smoothAltitude(samples, index);
+    const position = line.getPosition(index);
 
-    if (previous && isAutoPauseEnabled)
+    if (previous && isAutoPauseEnabled) {
       state.isMoving = isIntervalMoving(line, index, state.isMoving);
+    }
     if (!previous || (!state.isMoving && isSignalGap(previous, sample))) {
       resetReferences(state, position, altM);
     } else {
@@ -96,19 +86,36 @@ export function createLineAccumulator({ points, isAutoPauseEnabled }) {
     };
   }
 
+  function finalizeUntil(t) {
+    for (; finalCount < samples.length && samples[finalCount].t <= t; finalCount += 1) {
+      measureSample(finalState, finalCount, smoothAltitude(samples, finalCount));
+    }
+    tailState = null;
+  }
+
   return {
     addSample(sample) {
       samples.push(sample);
-      for (; getAgeMs(finalCount) >= FINALIZATION_DELAY_MS; finalCount += 1) {
-        measureSample(finalState, finalCount);
-      }
+      finalizeUntil(sample.t - FINALIZATION_DELAY_MS);
     },
 
-    /** Writes the points that are not final, and returns `{ isMoving }` as of the last sample. */
+    /**
+     * Writes the provisional points, and returns `{ isMoving }` as of the last sample. They have no
+     * altitude, because a half-filled window would show gain that is then taken back.
+     */
     updateTail() {
-      const state = { ...finalState };
-      for (let index = finalCount; index < samples.length; index += 1) measureSample(state, index);
-      return { isMoving: state.isMoving };
+      if (!tailState) {
+        tailState = { ...finalState };
+        for (let index = finalCount; index < samples.length; index += 1) {
+          measureSample(tailState, index, null);
+        }
+      }
+      return { isMoving: tailState.isMoving };
+    },
+
+    /** Makes every point final. No sample may follow. */
+    close() {
+      finalizeUntil(Infinity);
     },
   };
 }

@@ -1,8 +1,7 @@
 import { getSpeedMps, offsetCoordinate, projectCoordinate } from './geometry';
 
-/** A smoothed position depends on no sample after the first one that is this much later. */
-export const POSITION_WINDOW_MS = 20_000;
-const ALTITUDE_WINDOW_MS = 40_000;
+const POSITION_WINDOW_MS = 20_000;
+export const ALTITUDE_WINDOW_MS = 40_000;
 const WINDOW_LENGTH_IN_ACCURACIES = 1.6;
 
 /** Watches and bike computers report no accuracy, and filter their own fixes. */
@@ -59,7 +58,7 @@ function estimateSpeedMps(samples, index) {
  * Returns the smoothed `{ t, lat, lng }` of `samples[index]`. The window spans a fixed number of
  * accuracies along the path, so precise fixes keep their corners at any speed.
  */
-export function smoothPosition(samples, index) {
+function smoothPosition(samples, index) {
   const sample = samples[index];
   const windowLengthM = WINDOW_LENGTH_IN_ACCURACIES * getAccuracyM(sample);
   const windowMs = Math.min(
@@ -76,4 +75,20 @@ export function smoothPosition(samples, index) {
 export function smoothAltitude(samples, index) {
   if (samples[index].altM === null) return null;
   return fitValue(samples, index, ALTITUDE_WINDOW_MS, (sample) => sample.altM);
+}
+
+/** Returns `{ samples, getPosition(index) }`: a cached, smoothed view of a growing list. */
+export function createSmoothedLine(samples) {
+  const cache = [];
+
+  function getPosition(index) {
+    // A position stops changing once the samples reach the end of its window.
+    const dependsUntilT = Math.min(samples.at(-1).t, samples[index].t + POSITION_WINDOW_MS);
+    if (cache[index]?.dependsUntilT !== dependsUntilT) {
+      cache[index] = { dependsUntilT, position: smoothPosition(samples, index) };
+    }
+    return cache[index].position;
+  }
+
+  return { samples, getPosition };
 }
