@@ -1,0 +1,16 @@
+/** `Run · Today · 5.62 km`, leaving out the parts that are empty. */
+export function joinDetails(...parts) {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** `MR` for Maya Reyes, `M` for Maya. */
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/);
+  const outerWords = words.length > 1 ? [words[0], words.at(-1)] : words;
+  // Spreading splits by code point, so a character outside the basic plane stays whole.
+  return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
+}
+
+export function getFirstName(name) {
+  return name.trim().split(/\s+/)[0];
+}

@@ -1,0 +1,15 @@
+import { getInitials, joinDetails } from './text';
+
+test.each([
+  ['Maya Reyes', 'MR'],
+  [' maya  de la  Cruz ', 'MC'],
+  ['Maya', 'M'],
+  ['𠮷田 花', '𠮷花'],
+  ['', ''],
+])('takes the initials of %p', (name, expected) => {
+  expect(getInitials(name)).toBe(expected);
+});
+
+test('joins only the details that are present', () => {
+  expect(joinDetails('Run', null, '', 'Today')).toBe('Run · Today');
+});

@@ -1,0 +1,30 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import auth from './en/auth.json';
+import common from './en/common.json';
+import errors from './en/errors.json';
+import feed from './en/feed.json';
+import profile from './en/profile.json';
+import units from './en/units.json';
+import unsent from './en/unsent.json';
+
+// A key starts with the name of its file: `auth.signIn` is `signIn` in en/auth.json.
+const en = {
+  auth,
+  common,
+  errors,
+  feed,
+  profile,
+  units,
+  unsent,
+};
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React Native draws strings as text, never as markup.
+  interpolation: { escapeValue: false },
+});
