@@ -1,0 +1,11 @@
+import { startProfileSync } from './profile';
+
+function startRefetchOnReconnect({ realtime, queryClient }) {
+  return realtime.subscribe('reconnected', () => queryClient.invalidateQueries());
+}
+
+/**
+ * Work that runs from sign-in to sign-out, whether or not a screen is mounted. A task takes the
+ * account and returns the function that stops it.
+ */
+export const accountTasks = [startProfileSync, startRefetchOnReconnect];

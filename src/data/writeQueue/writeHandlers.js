@@ -1,0 +1,10 @@
+import { profileWrites } from '../writes/profile';
+
+/**
+ * Every kind of queued write. The keys are stored on the phone, so a key is never renamed.
+ *
+ * @type {Record<string, import('./writeQueue').WriteHandler>}
+ */
+export const writeHandlers = {
+  ...profileWrites,
+};
