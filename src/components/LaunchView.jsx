@@ -1,13 +1,31 @@
-import { StyleSheet, View } from 'react-native';
+import HardDrive from 'lucide-react-native/icons/hard-drive';
+import { useTranslation } from 'react-i18next';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { colors } from '../theme/colors';
+import { ToneContext } from '../theme/tone';
+import { EmptyState } from './EmptyState';
 import { Logo } from './Logo';
 
-/** Continues the native launch screen while stored data is read. */
-export function LaunchView() {
+/** Continues the native launch screen while stored data is read. With `onRetry`, that failed. */
+export function LaunchView({ onRetry }) {
+  const { t } = useTranslation();
   return (
-    <View style={styles.page}>
-      <Logo size={96} />
-    </View>
+    <ToneContext value="dark">
+      <View style={styles.page}>
+        <StatusBar barStyle="light-content" />
+        {onRetry ? (
+          <EmptyState
+            icon={HardDrive}
+            color="warning"
+            title={t('common.states.launchErrorTitle')}
+            message={t('common.states.launchErrorMessage')}
+            action={{ title: t('common.retry'), onPress: onRetry }}
+          />
+        ) : (
+          <Logo size={96} />
+        )}
+      </View>
+    </ToneContext>
   );
 }
 
