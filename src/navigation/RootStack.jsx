@@ -1,0 +1,31 @@
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { ErrorBoundary } from '../components/ErrorBoundary';
+
+const Stack = createNativeStackNavigator();
+
+// A native modal would hide toasts, so modal screens are pushed and only animate like one.
+const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 280 };
+
+export function renderInErrorBoundary({ children }) {
+  return <ErrorBoundary>{children}</ErrorBoundary>;
+}
+
+/** A stack of `screens`, which opens on the first. `children` can navigate from outside any. */
+export function RootStack({ screens, children }) {
+  return (
+    <NavigationContainer theme={DarkTheme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary}>
+        {Object.entries(screens).map(([name, { component, isModal }]) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={isModal ? MODAL_OPTIONS : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+      {children}
+    </NavigationContainer>
+  );
+}

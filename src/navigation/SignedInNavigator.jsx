@@ -1,0 +1,24 @@
+import { useMe } from '../data/hooks/profile';
+import { UnitsContext } from '../format/useUnitFormat';
+import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { RejectedWriteToast } from '../screens/UnsentChanges/RejectedWriteToast';
+import { DeepLinkOpener } from './deepLinks';
+import { RootStack } from './RootStack';
+import { stackScreens } from './stackScreens';
+import { TabNavigator } from './TabNavigator';
+
+const ONBOARDING_SCREENS = { Onboarding: { component: OnboardingScreen } };
+const MAIN_SCREENS = { Tabs: { component: TabNavigator }, ...stackScreens };
+
+export function SignedInNavigator({ linkStore }) {
+  const me = useMe();
+  if (!me.displayName) return <RootStack screens={ONBOARDING_SCREENS} />;
+  return (
+    <UnitsContext value={me.units}>
+      <RootStack screens={MAIN_SCREENS}>
+        <DeepLinkOpener linkStore={linkStore} />
+        <RejectedWriteToast />
+      </RootStack>
+    </UnitsContext>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { AuthLayout } from './AuthLayout';
+import { CredentialsForm } from './CredentialsForm';
+import { SwitchPrompt } from './SwitchPrompt';
+
+export function SignUpScreen({ navigation }) {
+  const { t } = useTranslation();
+  return (
+    <AuthLayout headlineKey="auth.signUp.headline">
+      <CredentialsForm isNewAccount />
+      <SwitchPrompt
+        prompt={t('auth.signUp.switchPrompt')}
+        actionTitle={t('auth.signUp.switchAction')}
+        onPress={() => navigation.goBack()}
+      />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,7 @@
+import { PaneScreen } from '../../components/PaneScreen';
+
+const PANES = {};
+
+export function TrainingScreen() {
+  return <PaneScreen panes={PANES} />;
+}
