@@ -1,4 +1,5 @@
 import { startProfileSync } from './profile';
+import { startSessionUploads } from './sessions/sessionUploads';
 
 function startRefetchOnReconnect({ realtime, queryClient }) {
   return realtime.subscribe('reconnected', () => queryClient.invalidateQueries());
@@ -8,4 +9,4 @@ function startRefetchOnReconnect({ realtime, queryClient }) {
  * Work that runs from sign-in to sign-out, whether or not a screen is mounted. A task takes the
  * account and returns the function that stops it.
  */
-export const accountTasks = [startProfileSync, startRefetchOnReconnect];
+export const accountTasks = [startProfileSync, startRefetchOnReconnect, startSessionUploads];

@@ -5,6 +5,7 @@ import common from './en/common.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
 import profile from './en/profile.json';
+import sessions from './en/sessions.json';
 import units from './en/units.json';
 import unsent from './en/unsent.json';
 
@@ -15,6 +16,7 @@ const en = {
   errors,
   feed,
   profile,
+  sessions,
   units,
   unsent,
 };

@@ -1,4 +1,5 @@
 import { profileWrites } from '../writes/profile';
+import { sessionWrites } from '../writes/sessions';
 
 /**
  * Every kind of queued write. The keys are stored on the phone, so a key is never renamed.
@@ -7,4 +8,5 @@ import { profileWrites } from '../writes/profile';
  */
 export const writeHandlers = {
   ...profileWrites,
+  ...sessionWrites,
 };
