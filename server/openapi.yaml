@@ -906,6 +906,7 @@ components:
         - endedAt
         - timeZone
         - localDate
+        - localStartedAt
         - distanceM
         - movingTimeS
         - elevGainM
@@ -942,6 +943,10 @@ components:
           format: date-time
         timeZone:
           type: string
+        localStartedAt:
+          type: string
+          description: The start on the clock of `timeZone`, without an offset.
+          example: 2026-06-10T06:42:00
         localDate:
           type: string
           format: date

@@ -336,6 +336,7 @@ components:
         - endedAt
         - timeZone
         - localDate
+        - localStartedAt
         - distanceM
         - movingTimeS
         - elevGainM
@@ -358,6 +359,10 @@ components:
         startedAt: { type: string, format: date-time }
         endedAt: { type: string, format: date-time }
         timeZone: { type: string }
+        localStartedAt:
+          type: string
+          description: The start on the clock of `timeZone`, without an offset.
+          example: '2026-06-10T06:42:00'
         localDate: { type: string, format: date }
         distanceM: { type: number, format: double }
         movingTimeS: { type: number, format: double }

@@ -40,7 +40,7 @@ func (s *Service) Finish(ctx context.Context, userID, id uuid.UUID, input Finish
 		if err != nil || !upload.IsOpen {
 			return err
 		}
-		points, err := loadCompleteTrack(tx, id, input.BatchCount)
+		points, err := loadCompleteTrack(tx, id, input.BatchCount, input.EndedAt.Sub(*upload.StartedAt))
 		if err != nil {
 			return err
 		}
@@ -56,7 +56,7 @@ func (s *Service) Finish(ctx context.Context, userID, id uuid.UUID, input Finish
 	return s.Get(ctx, userID, id)
 }
 
-func loadCompleteTrack(tx *gorm.DB, uploadID uuid.UUID, batchCount int) (track.Track, error) {
+func loadCompleteTrack(tx *gorm.DB, uploadID uuid.UUID, batchCount int, duration time.Duration) (track.Track, error) {
 	rows, err := loadBatches(tx, uploadID)
 	if err != nil {
 		return nil, err
@@ -66,15 +66,31 @@ func loadCompleteTrack(tx *gorm.DB, uploadID uuid.UUID, batchCount int) (track.T
 			return nil, apperror.Conflict("batch_missing", fmt.Sprintf("batch %d has not been uploaded", index))
 		}
 	}
-	if len(rows) > batchCount {
-		return nil, apperror.Invalid("batchCount", fmt.Sprintf("is %d, but %d batches were uploaded", batchCount, len(rows)))
+	if err := deleteTrimmedBatches(tx, rows[batchCount:], duration); err != nil {
+		return nil, err
 	}
-	points, err := decodeBatches(rows)
+	points, err := decodeBatches(rows[:batchCount])
 	if err != nil {
 		return nil, err
 	}
 	// Each batch is valid alone; this checks the order across batches.
 	return points, toAppError(points.Validate())
+}
+
+// deleteTrimmedBatches removes the batches past batchCount, which remain when a
+// session is trimmed on the phone between two upload attempts.
+func deleteTrimmedBatches(tx *gorm.DB, rows []model.TrackBatch, duration time.Duration) error {
+	points, err := decodeBatches(rows)
+	if err != nil || len(points) == 0 {
+		return err
+	}
+	if points[0].TimeMs <= duration.Milliseconds() {
+		return apperror.Invalid("batchCount", fmt.Sprintf("excludes batch %d, which starts before endedAt", rows[0].Index))
+	}
+	if err := tx.Delete(&rows).Error; err != nil {
+		return fmt.Errorf("delete trimmed batches: %w", err)
+	}
+	return nil
 }
 
 func buildSession(upload *model.SessionUpload, input FinishInput, points track.Track) (*model.Session, error) {
@@ -84,7 +100,7 @@ func buildSession(upload *model.SessionUpload, input FinishInput, points track.T
 	if duration > track.MaxDuration {
 		return nil, apperror.Invalid("endedAt", fmt.Sprintf("exceeds the limit of %d days after startedAt", track.MaxDurationDays))
 	}
-	localDate, err := computeLocalDate(startedAt, *upload.TimeZone)
+	localStart, err := computeLocalTime(startedAt, *upload.TimeZone)
 	if err != nil {
 		return nil, err
 	}
@@ -97,7 +113,7 @@ func buildSession(upload *model.SessionUpload, input FinishInput, points track.T
 		StartedAt:    startedAt,
 		EndedAt:      startedAt.Add(duration),
 		TimeZone:     *upload.TimeZone,
-		LocalDate:    localDate,
+		LocalDate:    localStart.Truncate(24 * time.Hour),
 		RouteID:      input.RouteID,
 		PlannedRunID: input.PlannedRunID,
 	}

@@ -2,6 +2,7 @@ package session
 
 import (
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -12,6 +13,8 @@ import (
 // Summary is a session compared with its owner's other sessions.
 type Summary struct {
 	model.Session
+	// LocalStartedAt is the wall-clock reading of StartedAt in TimeZone, as a UTC time.
+	LocalStartedAt time.Time
 	// Rank is nil for a session that is implausible or has no pace.
 	Rank    *Rank
 	Efforts []ComparedEffort
@@ -73,7 +76,11 @@ func summarizeSessions(db *gorm.DB, sessions []model.Session) ([]Summary, error)
 	ids := make([]uuid.UUID, len(sessions))
 	summaryByID := make(map[uuid.UUID]*Summary, len(sessions))
 	for index, session := range sessions {
-		summaries[index].Session = session
+		localStart, err := computeLocalTime(session.StartedAt, session.TimeZone)
+		if err != nil {
+			return nil, err
+		}
+		summaries[index] = Summary{Session: session, LocalStartedAt: localStart}
 		ids[index] = session.ID
 		summaryByID[session.ID] = &summaries[index]
 	}

@@ -29,7 +29,7 @@ func (s *Service) StartUpload(ctx context.Context, userID, id uuid.UUID, started
 	if year := startedAt.UTC().Year(); year < minStartYear || year > maxStartYear {
 		return apperror.Invalid("startedAt", fmt.Sprintf("must be in the years %d to %d", minStartYear, maxStartYear))
 	}
-	if _, err := computeLocalDate(startedAt, timeZone); err != nil {
+	if _, err := computeLocalTime(startedAt, timeZone); err != nil {
 		return err
 	}
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
@@ -64,14 +64,15 @@ func newTooManyBatchesError() error {
 		fmt.Sprintf("a session is limited to %d points in %d batches", track.MaxPointCount, track.MaxBatchCount))
 }
 
-func computeLocalDate(instant time.Time, timeZone string) (time.Time, error) {
+// computeLocalTime returns the wall-clock reading at instant in timeZone, as a UTC time.
+func computeLocalTime(instant time.Time, timeZone string) (time.Time, error) {
 	location, err := time.LoadLocation(timeZone)
 	// LoadLocation gives these two names a meaning of its own.
 	if err != nil || timeZone == "" || timeZone == "Local" {
 		return time.Time{}, apperror.Invalid("timeZone", "must be an IANA time zone name")
 	}
-	year, month, day := instant.In(location).Date()
-	return time.Date(year, month, day, 0, 0, 0, 0, time.UTC), nil
+	_, offsetS := instant.In(location).Zone()
+	return instant.UTC().Add(time.Duration(offsetS) * time.Second), nil
 }
 
 func createUploadIfAbsent(tx *gorm.DB, upload model.SessionUpload) error {

@@ -95,6 +95,16 @@ func TestFinishRequiresEveryBatch(t *testing.T) {
 	assert.InDelta(t, 8000, apitest.Decode[oapi.Session](upload.SendFinish(ana)).DistanceM, 0)
 }
 
+func TestFinishDropsBatchesTrimmedBetweenAttempts(t *testing.T) {
+	server, ana := setUpAthlete(t)
+	interrupted, trimmed := newRun(1, 8000, 2400), newRun(1, 1000, 300)
+	trimmed.ID = interrupted.ID
+	interrupted.SendPoints(ana)
+
+	assert.InDelta(t, 1000, trimmed.Send(ana).DistanceM, 0)
+	assert.Equal(t, 1, countBatches(t, server))
+}
+
 func TestFinishRejectsInvalidUpload(t *testing.T) {
 	testCases := map[string]func(upload *sessiontest.Upload){
 		"batchCount": func(u *sessiontest.Upload) { u.Finish.BatchCount = 1 },
@@ -160,20 +170,23 @@ func TestFinishCorrectsEndBeforeLastPoint(t *testing.T) {
 	assert.Equal(t, getStart(1).Add(900*time.Second), upload.Send(ana).EndedAt)
 }
 
-func TestSessionStoresLocalDateOfItsTimeZone(t *testing.T) {
+func TestSessionStoresLocalStartOfItsTimeZone(t *testing.T) {
 	_, ana := setUpAthlete(t)
 	testCases := []struct {
 		startedAt          time.Time
 		timeZone, expected string
 	}{
-		{time.Date(2026, time.March, 2, 7, 30, 0, 0, time.UTC), "America/Los_Angeles", "2026-03-01"},
-		{time.Date(2026, time.March, 1, 11, 30, 0, 0, time.UTC), "Pacific/Auckland", "2026-03-02"},
+		{time.Date(2026, time.March, 2, 7, 30, 0, 0, time.UTC), "America/Los_Angeles", "2026-03-01T23:30:00"},
+		{time.Date(2026, time.March, 1, 11, 30, 0, 0, time.UTC), "Pacific/Auckland", "2026-03-02T00:30:00"},
 	}
 	for _, testCase := range testCases {
 		upload := sessiontest.NewUpload(tracktest.Run(1000, 300), testCase.startedAt)
 		upload.Start.TimeZone = testCase.timeZone
 
-		assert.Equal(t, testCase.expected, upload.Send(ana).LocalDate.String())
+		actual := upload.Send(ana)
+
+		assert.Equal(t, testCase.expected, actual.LocalStartedAt)
+		assert.Equal(t, testCase.expected[:len(time.DateOnly)], actual.LocalDate.String())
 	}
 }
 

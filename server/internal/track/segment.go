@@ -1,6 +1,9 @@
 package track
 
-import "math"
+import (
+	"math"
+	"slices"
+)
 
 // Mode is the way of moving during a segment, and the sport of a session.
 type Mode string
@@ -24,8 +27,12 @@ type Segment struct {
 	EndS   float64
 }
 
-// SegmentTrack is a segment with its points. Points begins with the last point
-// of the previous segment, so the segments' totals add up to the track's.
+func (s Segment) startMs() int64 {
+	return int64(math.Round(s.StartS * 1000))
+}
+
+// SegmentTrack is a segment with its points. Neighboring segments share a point
+// at their boundary, so their totals add up to the track's.
 type SegmentTrack struct {
 	Segment
 	Points      Track
@@ -33,26 +40,52 @@ type SegmentTrack struct {
 	MovingTimeS float64
 }
 
-// SplitSegments assigns the step into each point to the last segment that
-// started before that point. Consecutive segments of one mode are merged.
+// SplitSegments cuts the track at each change of mode, interpolating a point
+// there as the phone does. Consecutive segments of one mode are merged.
 func (t Track) SplitSegments(segments []Segment) []SegmentTrack {
 	merged := mergeSegments(segments)
 	result := make([]SegmentTrack, len(merged))
-	startIndex := 0
+	startMs := int64(0)
 	for index, segment := range merged {
-		endIndex := len(t)
+		result[index].Segment = segment
+		if len(t) == 0 {
+			continue
+		}
+		endMs := t.Last().TimeMs
 		if index+1 < len(merged) {
-			endIndex = len(t.TrimAfter(int64(math.Round(merged[index+1].StartS * 1000))))
+			endMs = merged[index+1].startMs()
 		}
-		points := t[startIndex:endIndex]
-		result[index] = SegmentTrack{Segment: segment, Points: points}
-		if len(points) > 0 {
-			result[index].DistanceM = points.Last().DistanceM - points[0].DistanceM
-			result[index].MovingTimeS = points.Last().MovingTimeS - points[0].MovingTimeS
-			startIndex = endIndex - 1
+		start, end := t.interpolatePoint(startMs), t.interpolatePoint(endMs)
+		points := Track{start}
+		if end.TimeMs > start.TimeMs {
+			points = slices.Concat(points, t.slicePeriod(start.TimeMs+1, end.TimeMs-1), Track{end})
 		}
+		result[index] = SegmentTrack{segment, points, end.DistanceM - start.DistanceM, end.MovingTimeS - start.MovingTimeS}
+		startMs = endMs
 	}
 	return result
+}
+
+// interpolatePoint returns the point at timeMs, clamped to the ends of the
+// track. During a pause it returns the last point before the pause.
+func (t Track) interpolatePoint(timeMs int64) Point {
+	index := len(t.TrimAfter(timeMs))
+	if index == 0 {
+		return t[0]
+	}
+	point := t[index-1]
+	if index == len(t) || point.TimeMs == timeMs || t[index].StartsLine {
+		return point
+	}
+	next := t[index]
+	fraction := float64(timeMs-point.TimeMs) / float64(next.TimeMs-point.TimeMs)
+	point.TimeMs, point.StartsLine = timeMs, false
+	point.Lat += (next.Lat - point.Lat) * fraction
+	point.Lng = math.Remainder(point.Lng+math.Remainder(next.Lng-point.Lng, 360)*fraction, 360)
+	point.DistanceM += (next.DistanceM - point.DistanceM) * fraction
+	point.MovingTimeS += (next.MovingTimeS - point.MovingTimeS) * fraction
+	point.ElevGainM += (next.ElevGainM - point.ElevGainM) * fraction
+	return point
 }
 
 func mergeSegments(segments []Segment) []Segment {

@@ -33,6 +33,17 @@ func TestSplitSegmentsMergesConsecutiveSegmentsOfOneMode(t *testing.T) {
 	assert.Equal(t, track.Segment{Mode: track.ModeRun, EndS: 450}, segments[0].Segment)
 }
 
+func TestSplitSegmentsInterpolatesSwitchBetweenPoints(t *testing.T) {
+	points := tracktest.Start(track.ModeRun).SetInterval(100).Move(600, 200).Points
+
+	segments := points.SplitSegments([]track.Segment{
+		{Mode: track.ModeRun, EndS: 150},
+		{Mode: track.ModeWalk, StartS: 150, EndS: 200},
+	})
+
+	assert.InDelta(t, 450, segments[0].DistanceM, 1e-9)
+}
+
 func TestSelectSportUsesMovingTimeInsteadOfDistance(t *testing.T) {
 	recording := tracktest.Start(track.ModeRide).Move(5000, 600).Move(0, 900).SwitchMode(track.ModeRun).Move(2000, 700)
 

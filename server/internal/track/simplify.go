@@ -84,8 +84,9 @@ func (t Track) Compact(segments []Segment) Track {
 	for _, point := range t.Simplify(compactShapePointCount) {
 		isKept[point.TimeMs] = true
 	}
-	for _, segment := range t.SplitSegments(segments) {
-		isKept[segment.Points.Last().TimeMs] = true
+	for _, segment := range segments {
+		index := len(t.TrimAfter(segment.startMs()))
+		isKept[t[max(index-1, 0)].TimeMs], isKept[t[min(index, len(t)-1)].TimeMs] = true, true
 	}
 	for sampleIndex := range compactSamplePointCount {
 		isKept[t[sampleIndex*len(t)/compactSamplePointCount].TimeMs] = true
