@@ -9,7 +9,14 @@ export function checkCodegen() {
     const outputDirectory = `${OUTPUT_DIRECTORY}/codegen/${platform}`;
     const { status, stderr } = spawnSync(
       'node',
-      [PROGRAM, '--path', '.', '--targetPlatform', platform, '--outputPath', outputDirectory],
+      [
+        PROGRAM,
+        '--path=.',
+        `--targetPlatform=${platform}`,
+        `--outputPath=${outputDirectory}`,
+        // Otherwise React Native's own interfaces are written into node_modules.
+        '--forceOutputPath',
+      ],
       { encoding: 'utf8' },
     );
     return status === 0 ? [] : [`${platform} codegen exited with status ${status}: ${stderr}`];

@@ -1,0 +1,109 @@
+import {
+  copyFile,
+  downloadFile,
+  exists,
+  readFile,
+  unlink,
+  writeFile,
+} from '@dr.pogodin/react-native-fs';
+import { files } from './files';
+
+jest.mock('uuid', () => ({ v4: () => 'id' }));
+jest.mock('@dr.pogodin/react-native-fs', () => ({
+  CachesDirectoryPath: '/app/Caches',
+  DocumentDirectoryPath: '/app/Documents',
+  copyFile: jest.fn(),
+  downloadFile: jest.fn(),
+  exists: jest.fn(),
+  mkdir: jest.fn(),
+  readFile: jest.fn(),
+  unlink: jest.fn(),
+  writeFile: jest.fn(),
+}));
+
+const PHOTO = { uri: 'file:///tmp/my%20photo.jpg', name: 'my photo.jpg', mimeType: 'image/jpeg' };
+const DOWNLOAD = {
+  name: 'export.zip',
+  mimeType: 'application/zip',
+  url: 'https://api.example.com/export',
+  headers: { Authorization: 'Bearer token' },
+};
+
+beforeEach(() => jest.resetAllMocks());
+
+test('stageFile copies the decoded path to the documents directory', async () => {
+  const stagedFile = await files.stageFile(PHOTO);
+
+  expect(copyFile).toHaveBeenCalledWith(
+    '/tmp/my photo.jpg',
+    '/app/Documents/staged-uploads/id-my photo.jpg',
+  );
+  expect(stagedFile).toEqual({
+    ...PHOTO,
+    uri: 'file:///app/Documents/staged-uploads/id-my%20photo.jpg',
+  });
+});
+
+test('a staged file is found after the app container has moved', async () => {
+  const formPart = await files.createFormPart({
+    ...PHOTO,
+    uri: 'file:///previous/Documents/staged-uploads/id.jpg',
+  });
+
+  expect(formPart).toEqual({
+    uri: 'file:///app/Documents/staged-uploads/id.jpg',
+    name: 'my photo.jpg',
+    type: 'image/jpeg',
+  });
+});
+
+test.each([
+  [true, [['/tmp/my photo.jpg']]],
+  [false, []],
+])('removeFile unlinks only an existing file (exists: %s)', async (isPresent, expectedCalls) => {
+  exists.mockResolvedValue(isPresent);
+
+  await files.removeFile(PHOTO);
+
+  expect(unlink.mock.calls).toEqual(expectedCalls);
+});
+
+test('readBytes preserves bytes above 127', async () => {
+  readFile.mockResolvedValue('AH+A/w==');
+
+  expect(await files.readBytes(PHOTO)).toEqual(Uint8Array.of(0, 127, 128, 255));
+});
+
+test('readBytes passes a content URI unchanged', async () => {
+  readFile.mockResolvedValue('');
+  const uri = 'content://downloads/document/raw%3Arun.fit';
+
+  await files.readBytes({ uri });
+
+  expect(readFile).toHaveBeenCalledWith(uri, 'base64');
+});
+
+test('separators in a file name do not leave the exports directory', async () => {
+  const file = await files.writeTemporaryFile({ name: '../5/10 #1.gpx', text: '<gpx/>' });
+
+  expect(writeFile).toHaveBeenCalledWith('/app/Caches/exports/..-5-10 #1.gpx', '<gpx/>', 'utf8');
+  expect(file.uri).toBe('file:///app/Caches/exports/..-5-10%20%231.gpx');
+});
+
+test('downloadFile sends the headers and resolves the file', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200, bytesWritten: 9 }) });
+
+  const file = await files.downloadFile(DOWNLOAD);
+
+  expect(downloadFile.mock.lastCall[0]).toMatchObject({
+    fromUrl: DOWNLOAD.url,
+    headers: DOWNLOAD.headers,
+  });
+  expect(file).toMatchObject({ uri: 'file:///app/Caches/exports/export.zip', sizeBytes: 9 });
+});
+
+test('downloadFile rejects on an error status', async () => {
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 401 }) });
+
+  await expect(files.downloadFile(DOWNLOAD)).rejects.toThrow('HTTP status 401');
+});
