@@ -15,6 +15,7 @@ import (
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
+	"paceflock/server/internal/mail"
 )
 
 func main() {
@@ -32,9 +33,14 @@ func run() error {
 	if err != nil {
 		return err
 	}
+	mailer, err := mail.New(cfg.SMTPURL, cfg.MailFrom)
+	if err != nil {
+		return err
+	}
 	return app.Run(ctx, app.Options{
 		Config: cfg,
 		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
 		Clock:  clock.System{},
+		Mailer: mailer,
 	})
 }

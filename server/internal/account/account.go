@@ -14,9 +14,11 @@ import (
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/database"
+	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/ratelimit"
+	"paceflock/server/internal/realtime"
 )
 
 const defaultUnits = "km"
@@ -26,12 +28,18 @@ type Service struct {
 	DB             *gorm.DB
 	Clock          clock.Clock
 	Limiter        *ratelimit.Limiter
+	Hub            *realtime.Hub
 	Media          *media.Service
 	JWTSecret      []byte
 	AccessTokenTTL time.Duration
 	BcryptCost     int
 
 	profileHooks []ProfileHook
+}
+
+// RegisterJobs defines the background jobs for accounts.
+func (s *Service) RegisterJobs(runner *jobs.Runner) {
+	runner.RegisterPeriodic("account.delete_expired_tokens", 24*time.Hour, s.deleteExpiredTokens)
 }
 
 // SignUp creates an account and signs it in.

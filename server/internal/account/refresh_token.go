@@ -49,12 +49,38 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 	return tokens, err
 }
 
-// LogOut revokes the family of a refresh token. An unknown token is not an error.
+// LogOut revokes the family of a refresh token and closes its sockets. An unknown token is not an
+// error.
 func (s *Service) LogOut(ctx context.Context, refreshToken string) error {
-	err := s.DB.WithContext(ctx).
-		Delete(&model.TokenFamily{}, "id = (SELECT family_id FROM refresh_tokens WHERE hash = ?)", hashToken(refreshToken)).Error
-	if err != nil {
-		return fmt.Errorf("delete token family: %w", err)
+	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		return s.revokeFamilies(tx, "id = (SELECT family_id FROM refresh_tokens WHERE hash = ?)", hashToken(refreshToken))
+	})
+}
+
+// revokeFamilies signs out the devices whose token families match a SQL condition, and closes their
+// sockets once tx commits.
+func (s *Service) revokeFamilies(tx *gorm.DB, condition string, args ...any) error {
+	var families []model.TokenFamily
+	if err := tx.Clauses(clause.Returning{}).Where(condition, args...).Delete(&families).Error; err != nil {
+		return fmt.Errorf("delete token families: %w", err)
+	}
+	for _, family := range families {
+		database.AfterCommit(tx, func(ctx context.Context) error {
+			return s.Hub.DisconnectDevice(ctx, family.UserID, family.ID)
+		})
+	}
+	return nil
+}
+
+// deleteExpiredTokens also deletes the old tokens of active families, which are kept only to detect
+// reuse.
+func (s *Service) deleteExpiredTokens(ctx context.Context) error {
+	db, now := s.DB.WithContext(ctx), s.Clock.Now()
+	if err := db.Delete(&model.TokenFamily{}, "expires_at <= ?", now).Error; err != nil {
+		return fmt.Errorf("delete expired token families: %w", err)
+	}
+	if err := db.Delete(&model.RefreshToken{}, "created_at <= ?", now.Add(-familyIdleTimeout)).Error; err != nil {
+		return fmt.Errorf("delete expired refresh tokens: %w", err)
 	}
 	return nil
 }

@@ -17,6 +17,7 @@ import (
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/config"
 	"paceflock/server/internal/ratelimit"
+	"paceflock/server/internal/realtime"
 )
 
 // Dependencies holds everything that handlers and middleware use.
@@ -27,6 +28,7 @@ type Dependencies struct {
 	Pool    *sql.DB
 	Redis   *redis.Client
 	Limiter *ratelimit.Limiter
+	Hub     *realtime.Hub
 }
 
 // server implements oapi.StrictServerInterface.
@@ -53,6 +55,7 @@ func NewHandler(dependencies Dependencies) (http.Handler, error) {
 		engine.Use(allowOrigins(s.Config.AllowedOrigins))
 	}
 	engine.NoRoute(func(c *gin.Context) { writeError(c, apperror.NotFound("endpoint")) })
+	engine.GET("/ws", s.openSocket)
 
 	handler := oapi.NewStrictHandlerWithOptions(s, nil, oapi.StrictGinServerOptions{
 		RequestErrorHandlerFunc: func(c *gin.Context, _ error) {

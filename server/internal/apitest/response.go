@@ -85,7 +85,8 @@ func validateResponse(r *Response) error {
 	}
 	route, _, err := router.FindRoute(r.request)
 	if err != nil {
-		if r.Status == http.StatusNotFound {
+		// The document describes neither unknown endpoints nor CORS preflight requests.
+		if r.Status == http.StatusNotFound || r.request.Method == http.MethodOptions {
 			return nil
 		}
 		return err

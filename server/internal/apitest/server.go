@@ -14,6 +14,7 @@ import (
 	"net"
 	"net/http"
 	"strings"
+	"sync"
 	"testing"
 	"time"
 
@@ -24,6 +25,8 @@ import (
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock/clocktest"
 	"paceflock/server/internal/config"
+	"paceflock/server/internal/jobs"
+	"paceflock/server/internal/mail"
 	"paceflock/server/internal/storetest"
 )
 
@@ -39,10 +42,8 @@ type Server struct {
 
 	tb         testing.TB
 	httpClient *http.Client
+	stop       func() error
 }
-
-// Option changes a setting or replaces an external boundary before the server starts.
-type Option func(*app.Options)
 
 // NewServer starts a server that stops when the test ends.
 func NewServer(tb testing.TB, overrides ...Option) *Server {
@@ -60,6 +61,7 @@ func NewServer(tb testing.TB, overrides ...Option) *Server {
 	cfg.BcryptCost = bcrypt.MinCost
 	// Moving the clock must not sign the test's users out.
 	cfg.AccessTokenTTL = 100 * 365 * 24 * time.Hour
+	cfg.JobTiming = jobs.Timing{PollInterval: 20 * time.Millisecond, RetryDelay: 20 * time.Millisecond, ScheduleInterval: 24 * time.Hour}
 	if !isBenchmark(tb) {
 		// Parallel tests share PostgreSQL's default limit of 100 connections.
 		cfg.DatabaseMaxConnections = 8
@@ -70,6 +72,7 @@ func NewServer(tb testing.TB, overrides ...Option) *Server {
 		Config: cfg,
 		Logger: slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
 		Clock:  clock,
+		Mailer: mail.Unavailable{},
 	}
 	return startServer(tb, clock, options, overrides)
 }
@@ -88,20 +91,32 @@ func startServer(tb testing.TB, clock *clocktest.Clock, options app.Options, ove
 	application, err := app.New(tb.Context(), options)
 	require.NoError(tb, err)
 	tb.Cleanup(func() { require.NoError(tb, application.Close()) })
-	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", options.Config.HTTPAddress)
-	require.NoError(tb, err)
+	listener := listenOnLoopback(tb)
 
 	ctx, cancel := context.WithCancel(context.Background())
 	serveResult := make(chan error, 1)
 	go func() { serveResult <- application.Serve(ctx, listener) }()
 
-	httpClient := &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 256}}
-	tb.Cleanup(func() {
-		httpClient.CloseIdleConnections()
-		cancel()
-		require.NoError(tb, <-serveResult)
-	})
-	return &Server{App: application, Clock: clock, URL: "http://" + listener.Addr().String(), tb: tb, httpClient: httpClient}
+	server := &Server{
+		App:        application,
+		Clock:      clock,
+		URL:        "http://" + listener.Addr().String(),
+		tb:         tb,
+		httpClient: &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: 256}},
+		stop: sync.OnceValue(func() error {
+			cancel()
+			return <-serveResult
+		}),
+	}
+	tb.Cleanup(server.Stop)
+	return server
+}
+
+// Stop shuts the instance down gracefully, before the end of the test does.
+func (s *Server) Stop() {
+	s.tb.Helper()
+	s.httpClient.CloseIdleConnections()
+	require.NoError(s.tb, s.stop())
 }
 
 // Anonymous returns a client without an access token.
@@ -140,4 +155,12 @@ func (s *Server) NewClient(response *Response) *Client {
 func isBenchmark(tb testing.TB) bool {
 	_, ok := tb.(*testing.B)
 	return ok
+}
+
+func listenOnLoopback(tb testing.TB) net.Listener {
+	tb.Helper()
+	listener, err := new(net.ListenConfig).Listen(tb.Context(), "tcp", "127.0.0.1:0")
+	require.NoError(tb, err)
+	tb.Cleanup(func() { _ = listener.Close() })
+	return listener
 }

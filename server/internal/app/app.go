@@ -9,7 +9,6 @@ import (
 	"log/slog"
 	"net/http"
 	"os"
-	"time"
 
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
@@ -18,16 +17,18 @@ import (
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
 	"paceflock/server/internal/database"
+	"paceflock/server/internal/jobs"
+	"paceflock/server/internal/mail"
 	"paceflock/server/internal/ratelimit"
+	"paceflock/server/internal/realtime"
 )
-
-const redisTimeout = time.Second
 
 // Options holds what an entry point chooses: the settings and the external boundaries.
 type Options struct {
 	Config config.Config
 	Logger *slog.Logger
 	Clock  clock.Clock
+	Mailer mail.Mailer
 }
 
 // App is one server instance.
@@ -36,6 +37,8 @@ type App struct {
 	DB       *gorm.DB
 	Redis    *redis.Client
 	Limiter  *ratelimit.Limiter
+	Jobs     *jobs.Runner
+	Hub      *realtime.Hub
 	Services api.Services
 	Handler  http.Handler
 
@@ -74,6 +77,8 @@ func (a *App) initialize(ctx context.Context) error {
 		return err
 	}
 	a.Limiter = ratelimit.NewLimiter(a.Redis, a.Config.RedisPrefix, a.Logger)
+	a.Jobs = jobs.NewRunner(a.Redis, a.Config.RedisPrefix, a.Config.JobTiming, a.Logger)
+	a.Hub = realtime.NewHub(a.Redis, a.Config.RedisPrefix, a.Clock, a.Logger)
 	a.Services = a.buildServices()
 	a.Handler, err = api.NewHandler(api.Dependencies{
 		Services: a.Services,
@@ -82,6 +87,7 @@ func (a *App) initialize(ctx context.Context) error {
 		Pool:     a.pool,
 		Redis:    a.Redis,
 		Limiter:  a.Limiter,
+		Hub:      a.Hub,
 	})
 	return err
 }
@@ -89,19 +95,4 @@ func (a *App) initialize(ctx context.Context) error {
 // Close closes the connections to Redis and PostgreSQL.
 func (a *App) Close() error {
 	return errors.Join(a.Redis.Close(), a.pool.Close())
-}
-
-// parseRedisURL sets short timeouts and few retries, because requests continue without Redis.
-func parseRedisURL(redisURL string) (*redis.Options, error) {
-	options, err := redis.ParseURL(redisURL)
-	if err != nil {
-		// The parser's error quotes the URL with its password.
-		return nil, errors.New("REDIS_URL must have the form redis://[user:password@]host:port/database")
-	}
-	options.ContextTimeoutEnabled = true
-	options.DialTimeout = redisTimeout
-	options.ReadTimeout = redisTimeout
-	options.DialerRetries = 1
-	options.MaxRetries = 1
-	return options, nil
 }

@@ -9,6 +9,7 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/redis/go-redis/v9"
 	"golang.org/x/sync/errgroup"
 )
 
@@ -23,6 +24,7 @@ const (
 
 // Run builds an instance and serves it on HTTP_ADDRESS until ctx is canceled.
 func Run(ctx context.Context, options Options) (err error) {
+	redis.SetLogger(redisLogger{options.Logger})
 	a, err := New(ctx, options)
 	if err != nil {
 		return err
@@ -37,7 +39,8 @@ func Run(ctx context.Context, options Options) (err error) {
 	return a.Serve(ctx, listener)
 }
 
-// Serve handles requests until ctx is canceled, and then waits for those in progress.
+// Serve handles requests, sockets and jobs until ctx is canceled. It then waits for the requests and
+// jobs in progress, and closes the sockets.
 func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 	server := &http.Server{
 		Handler:           a.Handler,
@@ -49,7 +52,11 @@ func (a *App) Serve(ctx context.Context, listener net.Listener) error {
 		ErrorLog:          slog.NewLogLogger(a.Logger.Handler(), slog.LevelWarn),
 	}
 
+	stopHub := a.Hub.Start(ctx)
+	defer stopHub()
+
 	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return a.Jobs.Run(ctx) })
 	group.Go(func() error {
 		if err := server.Serve(listener); !errors.Is(err, http.ErrServerClosed) {
 			return fmt.Errorf("serve HTTP: %w", err)

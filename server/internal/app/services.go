@@ -15,11 +15,13 @@ func (a *App) buildServices() api.Services {
 		DB:             a.DB,
 		Clock:          a.Clock,
 		Limiter:        a.Limiter,
+		Hub:            a.Hub,
 		Media:          s.Media,
 		JWTSecret:      []byte(a.Config.JWTSecret),
 		AccessTokenTTL: a.Config.AccessTokenTTL,
 		BcryptCost:     a.Config.BcryptCost,
 	}
+	s.Accounts.RegisterJobs(a.Jobs)
 	s.Sessions = session.NewService(a.DB)
 	return s
 }

@@ -7,6 +7,8 @@ import (
 	"time"
 
 	"github.com/caarlos0/env/v11"
+
+	"paceflock/server/internal/jobs"
 )
 
 const minJWTSecretBytes = 32
@@ -22,6 +24,8 @@ type Config struct {
 	MediaDirectory         string     `env:"MEDIA_DIRECTORY,notEmpty"`
 	TrustedProxies         []string   `env:"TRUSTED_PROXIES"`
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
+	SMTPURL                string     `env:"SMTP_URL"`
+	MailFrom               string     `env:"MAIL_FROM"`
 
 	// The remaining settings have no variable. Only tests and the dev entry point change them.
 
@@ -29,11 +33,16 @@ type Config struct {
 	AllowedOrigins []string
 	AccessTokenTTL time.Duration
 	BcryptCost     int
+	JobTiming      jobs.Timing
 }
 
 // Load parses environment, which maps variable names to values.
 func Load(environment map[string]string) (Config, error) {
-	cfg := Config{AccessTokenTTL: 15 * time.Minute, BcryptCost: 11}
+	cfg := Config{
+		AccessTokenTTL: 15 * time.Minute,
+		BcryptCost:     11,
+		JobTiming:      jobs.Timing{PollInterval: 500 * time.Millisecond, RetryDelay: 10 * time.Second, ScheduleInterval: 5 * time.Second},
+	}
 	if err := env.ParseWithOptions(&cfg, env.Options{Environment: environment}); err != nil {
 		return Config{}, fmt.Errorf("read configuration: %w", err)
 	}

@@ -7,16 +7,20 @@ import (
 	"context"
 	"crypto/rand"
 	"database/sql"
+	"log/slog"
 	"net/url"
 	"os"
 	"strings"
 	"testing"
 
+	"github.com/hibiken/asynq"
 	"github.com/peterldowns/pgtestdb"
 	"github.com/peterldowns/pgtestdb/migrators/common"
 	"github.com/redis/go-redis/v9"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
+	"paceflock/server/internal/clock"
 	"paceflock/server/internal/database"
 	"paceflock/server/migrations"
 )
@@ -49,6 +53,18 @@ func CreateDatabase(tb testing.TB) string {
 	}, migrator{}).URL()
 }
 
+// OpenDatabase connects to a new database, for a test that needs no server.
+func OpenDatabase(tb testing.TB) *gorm.DB {
+	tb.Helper()
+	const maxConnections = 4
+	pool, err := database.OpenPool(CreateDatabase(tb), maxConnections)
+	require.NoError(tb, err)
+	tb.Cleanup(func() { require.NoError(tb, pool.Close()) })
+	db, err := database.NewGORM(pool, clock.System{}, slog.New(slog.NewTextHandler(tb.Output(), nil)))
+	require.NoError(tb, err)
+	return db
+}
+
 type migrator struct{}
 
 func (migrator) Hash() (string, error) {
@@ -75,6 +91,9 @@ func OpenRedis(tb testing.TB) (*redis.Client, string) {
 
 	prefix := "paceflock-test-" + rand.Text()
 	tb.Cleanup(func() {
+		// This fails when the test enqueued no job, and the queue does not exist.
+		_ = asynq.NewInspectorFromRedisClient(client).DeleteQueue(prefix, true)
+
 		ctx := context.Background()
 		keys := client.Scan(ctx, 0, "*"+prefix+"*", 10_000).Iterator()
 		for keys.Next(ctx) {
