@@ -11,6 +11,22 @@ info:
     seconds unless it
 
     sets `x-timeout-seconds`.
+
+
+    `GET /ws` opens a WebSocket that carries JSON messages of the form `{ type,
+    ...fields }`, at
+
+    most 4 KB each from the client. The client first sends `{ type: "auth",
+    accessToken }` and gets
+
+    `{ type: "ready" }`. `{ type: "ping" }` gets `{ type: "pong" }`, and a
+    rejected message gets
+
+    `{ type: "error", code, message }`. Close code 4401 means that the token was
+    refused, expired or
+
+    revoked. Messages are not replayed, so the client refetches its state after
+    each `ready`.
 security:
   - bearerAuth: []
 paths:
