@@ -1,5 +1,6 @@
 import { startProfileSync } from './profile';
 import { startSessionUploads } from './sessions/sessionUploads';
+import { startWatchSync } from './watchSync';
 
 function startRefetchOnReconnect({ realtime, queryClient }) {
   return realtime.subscribe('reconnected', () => queryClient.invalidateQueries());
@@ -9,4 +10,9 @@ function startRefetchOnReconnect({ realtime, queryClient }) {
  * Work that runs from sign-in to sign-out, whether or not a screen is mounted. A task takes the
  * account and returns the function that stops it.
  */
-export const accountTasks = [startProfileSync, startRefetchOnReconnect, startSessionUploads];
+export const accountTasks = [
+  startProfileSync,
+  startRefetchOnReconnect,
+  startSessionUploads,
+  startWatchSync,
+];

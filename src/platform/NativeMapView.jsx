@@ -5,6 +5,12 @@ import { mapColors } from '../theme/colors';
 import { googleMapStyle } from './googleMapStyle';
 import { MapCircle, MapLine, MapMarker } from './NativeMapOverlays';
 
+// Apple Maps accepts no palette, so iOS uses its muted dark style.
+const DARK_STYLE_PROPS = Platform.select({
+  ios: { mapType: 'mutedStandard', userInterfaceStyle: 'dark' },
+  android: { customMapStyle: googleMapStyle },
+});
+
 function convertToRegion({ minLat, minLng, maxLat, maxLng }) {
   return {
     latitude: (minLat + maxLat) / 2,
@@ -65,9 +71,7 @@ export function NativeMapView({
         initialRegion={initialRegion}
         // Insets the camera, and keeps the provider's attribution clear of overlaid controls.
         mapPadding={padding}
-        mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
-        customMapStyle={googleMapStyle}
-        userInterfaceStyle="dark"
+        {...DARK_STYLE_PROPS}
         loadingBackgroundColor={mapColors.land}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}

@@ -8,7 +8,6 @@ function createHideRule(featureType, elementType) {
   return { featureType, elementType, stylers: [{ visibility: 'off' }] };
 }
 
-/** Applies on Android. Apple Maps takes no palette, so iOS uses its muted dark style. */
 export const googleMapStyle = [
   createColorRule('all', 'geometry', mapColors.land),
   createColorRule('all', 'labels.text.fill', mapColors.label),
