@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { accountTasks } from './accountTasks';
 import { createAccountApi } from './api/apiClient';
+import { getProfile } from './profile';
 import { createQueryClient } from './queries/queryClient';
 import { createQueryPersistence } from './queries/queryPersistence';
 import { createRealtimeClient } from './realtime/realtimeClient';
@@ -40,6 +41,8 @@ export async function openAccount({ user, platform, publicApi, auth, recordings 
   ]);
 
   function start() {
+    // Not undone by `stop`: a recording and its notification outlast a forced sign-out.
+    recordings.activate(userId, () => getProfile(account).units);
     const stopFunctions = [
       queryPersistence.start(),
       writeQueue.start(),

@@ -5,6 +5,8 @@ import { getStorageKey } from './storageKeys';
 
 const DEFAULT_SETTINGS = {
   isAutoPauseEnabled: true,
+  isBackgroundLocationExplained: false,
+  lastMode: 'run',
 };
 
 /** One account's preferences on this phone. Those that follow the user are on the server. */

@@ -5,6 +5,7 @@ import common from './en/common.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
 import profile from './en/profile.json';
+import record from './en/record.json';
 import sessions from './en/sessions.json';
 import units from './en/units.json';
 import unsent from './en/unsent.json';
@@ -16,6 +17,7 @@ const en = {
   errors,
   feed,
   profile,
+  record,
   sessions,
   units,
   unsent,

@@ -1,6 +1,8 @@
 import { useMe } from '../data/hooks/profile';
 import { UnitsContext } from '../format/useUnitFormat';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
+import { LimitToast } from '../screens/Record/LimitToast';
+import { RecoveryPrompt } from '../screens/Record/RecoveryPrompt';
 import { RejectedWriteToast } from '../screens/UnsentChanges/RejectedWriteToast';
 import { DeepLinkOpener } from './deepLinks';
 import { RootStack } from './RootStack';
@@ -18,6 +20,8 @@ export function SignedInNavigator({ linkStore }) {
       <RootStack screens={MAIN_SCREENS}>
         <DeepLinkOpener linkStore={linkStore} />
         <RejectedWriteToast />
+        <RecoveryPrompt />
+        <LimitToast />
       </RootStack>
     </UnitsContext>
   );

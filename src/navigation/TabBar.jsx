@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
+import { RecordingStrip } from '../screens/Record/RecordingStrip';
 import { colors, palettes } from '../theme/colors';
 import { radii, shadows, spacing } from '../theme/metrics';
 import { ToneContext } from '../theme/tone';
@@ -46,6 +47,7 @@ export function TabBar({ state, navigation, insets }) {
   ));
   return (
     <ToneContext value="dark">
+      <RecordingStrip />
       <View style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, 0) }]}>
         <View role="tablist" style={styles.tabs}>
           {tabButtons.slice(0, 2)}

@@ -1,3 +1,4 @@
+import { RecordScreen } from '../screens/Record/RecordScreen';
 import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScreen';
 
 /**
@@ -5,5 +6,6 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
  * `isModal` makes it rise from the bottom.
  */
 export const stackScreens = {
+  Record: { component: RecordScreen, path: 'record', isModal: true },
   UnsentChanges: { component: UnsentChangesScreen },
 };

@@ -6,20 +6,20 @@ import { createSessionClock } from './sessionClock';
 
 /**
  * One recording in memory. It stamps each input with the session time, measures it, and passes it
- * to `onEntry` to be logged. `entries` are the logged inputs of an earlier process.
+ * to `onEntry` to be logged. `entries`, if given, are the logged inputs of an earlier process.
  */
-export function createLiveSession({ header, entries = [], clock, onEntry }) {
+export function createLiveSession({ header, entries, clock, onEntry }) {
   const accumulator = createAccumulator(header);
   const liveLine = createLiveLine();
-  for (const entry of entries) {
+  for (const entry of entries ?? []) {
     if (entry.type) accumulator.addCommand(entry);
     else accumulator.addFix(entry);
   }
 
   // Only the wall clock spans two processes, and it may have been set back in between.
-  const lastEntryT = entries.at(-1)?.t ?? 0;
-  const initialT = Math.max(lastEntryT, clock.getWallTimeMs() - header.startedAt);
-  const sessionClock = createSessionClock(clock, initialT);
+  const lastEntryT = entries?.at(-1)?.t ?? 0;
+  const wallT = clock.getWallTimeMs() - header.startedAt;
+  const sessionClock = createSessionClock(clock, entries ? Math.max(lastEntryT, wallT) : wallT);
 
   function addCommand(command) {
     const entry = { t: sessionClock.getTimeMs(), ...command };

@@ -120,12 +120,15 @@ export function createRecorder({ userId, location, clock, localSessions, storage
       if (hasStatus('loading')) closeSession(null);
     },
 
-    /** `details` are stored with the session, for example `{ routeId, plannedRunId }`. */
-    start({ mode, isAutoPauseEnabled = true, details = {} }) {
+    /**
+     * `details` are stored with the session, for example `{ routeId, plannedRunId }`. The session
+     * begins `countdownMs` from now, even if the phone is locked in the meantime.
+     */
+    start({ mode, isAutoPauseEnabled = true, details = {}, countdownMs = 0 }) {
       if (!hasStatus('idle')) return;
       const header = {
         id: createUuid(),
-        startedAt: Math.round(clock.getWallTimeMs()),
+        startedAt: Math.round(clock.getWallTimeMs()) + countdownMs,
         timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
         mode,
         isAutoPauseEnabled,
@@ -148,7 +151,8 @@ export function createRecorder({ userId, location, clock, localSessions, storage
     },
 
     setMode(mode) {
-      if (!hasStatus('recording', 'paused') || mode === store.getState().mode) return;
+      if (!hasStatus('recording', 'paused', 'interrupted') || mode === store.getState().mode)
+        return;
       session.addCommand({ type: 'mode', mode });
       publishState();
     },
@@ -163,6 +167,11 @@ export function createRecorder({ userId, location, clock, localSessions, storage
     async erase() {
       closeSession(null);
       await log.removeAll();
+    },
+
+    /** Returns the whole seconds that remain of the countdown, or 0. */
+    getCountdownS() {
+      return hasStatus('recording') ? Math.max(0, Math.ceil(-session.getTimeMs() / 1000)) : 0;
     },
 
     /** Returns the moving time now, which keeps running between fixes and through a signal gap. */

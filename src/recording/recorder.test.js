@@ -117,6 +117,16 @@ describe('time', () => {
     expect(getState()).toMatchObject({ distanceM: 300, movingTimeS: 100 });
   });
 
+  test('the session begins when the countdown ends', async () => {
+    const { recorder, emitFixes, getState } = await startRun({ countdownMs: 4000 });
+    expect(recorder.getCountdownS()).toBe(4);
+
+    emitFixes(createFixes([LEG]));
+
+    expect(recorder.getCountdownS()).toBe(0);
+    expect(getState()).toMatchObject({ startedAt: START_TIME_MS + 4000, movingTimeS: 96 });
+  });
+
   test('a cached fix from before the start is dropped', async () => {
     const { emitFixes, getState } = await startRun();
 

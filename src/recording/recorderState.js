@@ -1,5 +1,10 @@
 import { ZERO_TOTALS } from '../track/points';
 
+/** A shorter distance is mostly position error. */
+const MIN_SAVED_DISTANCE_M = 10;
+const MIN_PACE_SPEED_MPS = 0.45;
+const MIN_PACE_DISTANCE_M = 30;
+
 /**
  * @typedef {object} RecorderState
  * @property {'loading' | 'idle' | 'recording' | 'paused' | 'interrupted' | 'saving'} status
@@ -47,4 +52,22 @@ export const IDLE_STATE = {
 /** Whether this process is recording, with or without a pause. */
 export function isRecorderActive({ status }) {
   return status === 'recording' || status === 'paused';
+}
+
+export function isSessionEmpty({ distanceM }) {
+  return distanceM < MIN_SAVED_DISTANCE_M;
+}
+
+/** Returns the status of an open session as the user sees it: `status`, or 'autoPaused'. */
+export function getDisplayStatus({ status, isAutoPaused }) {
+  return status === 'recording' && isAutoPaused ? 'autoPaused' : status;
+}
+
+/** Returns the current pace, or null when it is unknown or too slow to mean anything. */
+export function getCurrentPaceSPerKm({ speedMps }) {
+  return speedMps >= MIN_PACE_SPEED_MPS ? 1000 / speedMps : null;
+}
+
+export function getAveragePaceSPerKm({ distanceM, movingTimeS }) {
+  return distanceM >= MIN_PACE_DISTANCE_M ? movingTimeS / (distanceM / 1000) : null;
 }

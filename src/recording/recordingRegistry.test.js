@@ -1,16 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createFakeClock } from '../../dev/fakes/clock';
-import { createFakeLocation } from '../../dev/fakes/location';
+import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
 import { createRecordingRegistry } from './recordingRegistry';
 
 async function startRun() {
-  const clock = createFakeClock();
-  const location = createFakeLocation({ clock });
-  const registry = createRecordingRegistry({ location, clock });
+  const platform = createFakePlatform();
+  const registry = createRecordingRegistry(platform);
   const { recorder, loading } = registry.open('user-1');
   await loading;
   recorder.start({ mode: 'run' });
-  location.travel({ distanceM: 100 });
+  platform.location.travel({ distanceM: 100 });
   return { registry, recorder };
 }
 
@@ -29,4 +27,13 @@ test('erasing an account stops its recording and deletes its tracks', async () =
 
   expect(recorder.store.getState().status).toBe('idle');
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
+});
+
+test('activating another account saves the running recording', async () => {
+  const { registry } = await startRun();
+  const { store } = registry.open('user-1').localSessions;
+
+  registry.activate('user-2', () => 'km');
+
+  expect((await new Promise(store.subscribe)).sessions).toHaveLength(1);
 });

@@ -3,7 +3,7 @@ import { getTotals, interpolatePoint } from './points';
 /** The pace of a shorter remainder would be mostly position error. */
 const MIN_PARTIAL_SPLIT_M = 10;
 
-function getSplit(points, splitLengthM, index) {
+export function getSplit(points, splitLengthM, index) {
   const totals = getTotals(points);
   const endM = (index + 1) * splitLengthM;
   const isComplete = endM <= totals.distanceM;

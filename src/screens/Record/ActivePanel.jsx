@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/Notice';
+import { SportPicker } from '../../components/SportPicker';
+import { StatRow } from '../../components/StatRow';
+import { useAccount } from '../../data/accountContext';
+import { useMovingTimeS, useRecorderState } from '../../data/hooks/recorder';
+import { useUnitFormat } from '../../format/useUnitFormat';
+import { getCurrentPaceSPerKm, getDisplayStatus } from '../../recording/recorderState';
+import { AveragePace } from './AveragePace';
+import { LiveDistance } from './LiveDistance';
+import { RecordPanel } from './RecordPanel';
+import { SessionControls } from './SessionControls';
+import { SplitProgress } from './SplitProgress';
+
+export function ActivePanel({ permission }) {
+  const { t } = useTranslation();
+  const { recorder } = useAccount();
+  const { getTimeStat, getPaceStat, getElevationStat } = useUnitFormat();
+  const state = useRecorderState();
+  const movingTimeS = useMovingTimeS();
+
+  return (
+    <RecordPanel footer={<SessionControls canResume={!permission.isMissing} />}>
+      {state.hasWriteError && <Notice color="danger" message={t('record.writeError')} />}
+      <LiveDistance distanceM={state.distanceM} isDimmed={getDisplayStatus(state) !== 'recording'}>
+        <AveragePace />
+      </LiveDistance>
+      <StatRow
+        stats={[
+          getTimeStat(movingTimeS),
+          getPaceStat(getCurrentPaceSPerKm(state), state.mode),
+          getElevationStat(state.elevGainM),
+        ]}
+      />
+      <SplitProgress movingTimeS={movingTimeS} />
+      <SportPicker value={state.mode} onChange={recorder.setMode} />
+    </RecordPanel>
+  );
+}

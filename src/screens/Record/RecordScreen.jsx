@@ -1,0 +1,49 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Screen } from '../../components/Screen';
+import { useCountdownS, useRecorderState } from '../../data/hooks/recorder';
+import { useSetting } from '../../data/hooks/settings';
+import { ActivePanel } from './ActivePanel';
+import { Countdown } from './Countdown';
+import { ReadyPanel } from './ReadyPanel';
+import { RecordMap } from './RecordMap';
+import { useLocationPermission } from './useLocationPermission';
+
+/** Returns the ID of a session that was saved while this screen was open, or null. */
+function useSavedSessionId() {
+  const savedId = useRecorderState((state) => state.savedSession?.id ?? null);
+  const [earlierSavedId] = useState(savedId);
+  return savedId === earlierSavedId ? null : savedId;
+}
+
+/**
+ * The route's parameters are the next session's setup: `mode`, and the details that are stored
+ * with it (`routeId`, `plannedRunId`).
+ */
+export function RecordScreen({ navigation, route }) {
+  const [lastMode] = useSetting('lastMode');
+  const { mode = lastMode, ...details } = route.params ?? {};
+  const permission = useLocationPermission();
+  const hasSession = useRecorderState((state) => state.sessionId !== null);
+  const countdownS = useCountdownS();
+  const savedSessionId = useSavedSessionId();
+
+  useEffect(() => {
+    if (savedSessionId) navigation.replace('SessionSummary', { sessionId: savedSessionId });
+  }, [navigation, savedSessionId]);
+
+  if (savedSessionId) return <Screen tone="dark" hasOfflineBanner={false} />;
+  return (
+    <Screen tone="dark" isFullBleed hasOfflineBanner={false}>
+      {/* The map stays mounted under the countdown, so that its tiles do not load again. */}
+      <View aria-hidden={countdownS > 0} style={styles.content}>
+        <RecordMap permission={permission} />
+        {!hasSession && <ReadyPanel mode={mode} details={details} permission={permission} />}
+        {hasSession && countdownS === 0 && <ActivePanel permission={permission} />}
+      </View>
+      {countdownS > 0 && <Countdown mode={mode} remainingS={countdownS} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
