@@ -39,7 +39,7 @@ export function createFakePlatform({ config = { apiUrl: 'http://api.test' }, sto
     liveActivity: createFakeLiveActivity(dependencies),
     watch: createFakeWatch(dependencies),
     notifications: createFakeNotifications(dependencies),
-    push: createFakePush(),
+    push: createFakePush({ apiUrl: config.apiUrl, storage }),
     billing: createFakeBilling(dependencies),
     identity: createFakeIdentity(),
     files: createFakeFiles(dependencies),

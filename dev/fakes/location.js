@@ -9,7 +9,7 @@ const INITIAL_STATE = {
   paceSPerKm: 300,
   timeMultiplier: 1,
   accuracyM: 4,
-  isMoving: false,
+  isMoving: true,
   hasSignal: true,
 };
 
@@ -43,8 +43,8 @@ export function createFakeLocation({ clock, storage }) {
     }
   }
 
-  function emitTimerFixes() {
-    const { isMoving, paceSPerKm, timeMultiplier } = store.getState();
+  function emitTimerFixes(isMoving) {
+    const { paceSPerKm, timeMultiplier } = store.getState();
     emitFixes({
       durationS: isMoving ? timeMultiplier : 1,
       speedMPerS: isMoving ? 1000 / paceSPerKm : 0,
@@ -96,8 +96,11 @@ export function createFakeLocation({ clock, storage }) {
       setTrack({ name: 'End of track', points: points.slice(-1) });
     },
     /** Emits fixes in real time until the returned function is called. */
-    startTimer() {
-      const timer = setInterval(emitTimerFixes, FIX_INTERVAL_MS);
+    startTimer({ canMove = () => true } = {}) {
+      const timer = setInterval(
+        () => emitTimerFixes(store.getState().isMoving && canMove()),
+        FIX_INTERVAL_MS,
+      );
       return () => clearInterval(timer);
     },
   };
