@@ -1,3 +1,4 @@
+import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
 import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScreen';
 
@@ -6,6 +7,7 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
  * `isModal` makes it rise from the bottom.
  */
 export const stackScreens = {
+  EditProfile: { component: EditProfileScreen, isModal: true },
   Record: { component: RecordScreen, path: 'record', isModal: true },
   UnsentChanges: { component: UnsentChangesScreen },
 };

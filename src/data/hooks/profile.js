@@ -14,14 +14,18 @@ export function useMe() {
 /** Both actions work offline, and resolve once the change is on disk. */
 export function useProfileActions() {
   const { writeQueue, platform } = useAccount();
-  return {
-    updateProfile(changes) {
-      return writeQueue.enqueue({ type: 'updateProfile', subject: 'profile', payload: changes });
-    },
-    async updateAvatar(pickedFile) {
-      const file = await platform.files.stageFile(pickedFile);
-      await writeQueue.discard('avatar');
-      await writeQueue.enqueue({ type: 'uploadAvatar', subject: 'avatar', payload: { file } });
-    },
-  };
+
+  function updateProfile(changes) {
+    return writeQueue.enqueue({ type: 'updateProfile', subject: 'profile', payload: changes });
+  }
+
+  /** A `pickedFile` of null removes the photo. */
+  async function updateAvatar(pickedFile) {
+    await writeQueue.discard('avatar');
+    if (!pickedFile) return updateProfile({ avatarUrl: null });
+    const file = await platform.files.stageFile(pickedFile);
+    return writeQueue.enqueue({ type: 'uploadAvatar', subject: 'avatar', payload: { file } });
+  }
+
+  return { updateProfile, updateAvatar };
 }

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { AvatarField } from '../../components/form/AvatarField';
 import { Field } from '../../components/form/Field';
 import { FormField } from '../../components/form/FormField';
+import { NameField } from '../../components/form/NameField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Headline } from '../../components/Headline';
 import { Logo } from '../../components/Logo';
@@ -66,14 +67,10 @@ export function OnboardingScreen() {
           user={{ ...me, displayName: typedName }}
         />
         <FormField
+          as={NameField}
           control={control}
           name="displayName"
           rules={getTextRules('UserUpdate', 'displayName')}
-          label={t('profile.name')}
-          placeholder={t('profile.namePlaceholder')}
-          autoComplete="name"
-          autoCapitalize="words"
-          returnKeyType="done"
         />
         <Field label={t('profile.units')}>
           <FormField

@@ -1,30 +1,36 @@
-import LogOut from 'lucide-react-native/icons/log-out';
-import { useTranslation } from 'react-i18next';
-import { Avatar } from '../../components/Avatar';
-import { ListRow } from '../../components/ListRow';
+import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Text } from '../../components/Text';
-import { useServices } from '../../data/accountContext';
-import { useMe } from '../../data/hooks/profile';
+import { useAccount } from '../../data/accountContext';
 import { spacing } from '../../theme/metrics';
+import { AboutLinks } from './AboutLinks';
+import { AccountSettings } from './AccountSettings';
+import { BestsTile } from './BestsTile';
+import { PrivacySettings } from './PrivacySettings';
+import { ProfileHeader } from './ProfileHeader';
+import { RecordingSettings } from './RecordingSettings';
+import { TotalsCard } from './TotalsCard';
+import { UnsentNotice } from './UnsentNotice';
 
 export function ProfileScreen() {
-  const { t } = useTranslation();
-  const { auth } = useServices();
-  const me = useMe();
+  const { queryClient } = useAccount();
   return (
     <Screen>
-      <ScrollContent>
-        <Row gap={spacing.md}>
-          <Avatar user={me} size={64} />
-          <Text role="heading" variant="title">
-            {me.displayName}
-          </Text>
+      <ScrollContent gap={spacing.md} onRefresh={() => queryClient.invalidateQueries()}>
+        <ProfileHeader />
+        <UnsentNotice />
+        <TotalsCard />
+        <Row style={styles.tiles}>
+          <BestsTile />
         </Row>
-        <ListRow icon={LogOut} title={t('profile.signOut')} onPress={auth.signOut} />
+        <RecordingSettings />
+        <PrivacySettings />
+        <AccountSettings />
+        <AboutLinks />
       </ScrollContent>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { alignItems: 'stretch' } });

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { useAccount, useServices } from '../../data/accountContext';
+import { useMe } from '../../data/hooks/profile';
+import { useRecorderState } from '../../data/hooks/recorder';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { auth } = useServices();
+  const { email } = useMe();
+  const unsentCount = useStore(useAccount().localSessions.store, ({ sessions }) => sessions.length);
+  const isRecording = useRecorderState(({ status }) => ['recording', 'paused'].includes(status));
+  const [isConfirming, setIsConfirming] = useState(false);
+  const sheetProps = { isOpen: isConfirming, onClose: () => setIsConfirming(false) };
+
+  return (
+    <>
+      <ListRow
+        icon={LogOut}
+        title={t('profile.signOut')}
+        subtitle={email}
+        hasChevron={false}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isRecording ? (
+        <ConfirmSheet
+          title={t('profile.signOutSheet.recordingTitle')}
+          message={t('profile.signOutSheet.recordingMessage')}
+          confirmTitle={t('profile.signOutSheet.openRecording')}
+          isDestructive={false}
+          onConfirm={() => navigation.navigate('Record')}
+          {...sheetProps}
+        />
+      ) : (
+        <ConfirmSheet
+          title={t('profile.signOutSheet.title')}
+          message={t('profile.signOutSheet.message')}
+          confirmTitle={t('profile.signOut')}
+          onConfirm={auth.signOut}
+          {...sheetProps}
+        >
+          {unsentCount > 0 && (
+            <Notice message={t('profile.signOutSheet.unsent', { count: unsentCount })} />
+          )}
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}
