@@ -3,6 +3,7 @@ package api
 import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/session"
 )
 
@@ -10,5 +11,6 @@ import (
 type Services struct {
 	Accounts *account.Service
 	Media    *media.Service
+	Privacy  *privacy.Service
 	Sessions *session.Service
 }

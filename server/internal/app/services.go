@@ -4,6 +4,7 @@ import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/session"
 )
 
@@ -23,5 +24,8 @@ func (a *App) buildServices() api.Services {
 	}
 	s.Accounts.RegisterJobs(a.Jobs)
 	s.Sessions = session.NewService(a.DB)
+	s.Privacy = privacy.NewService(a.DB)
+	s.Accounts.OnProfileUpdate(s.Privacy.HandleProfileUpdate)
+	s.Sessions.AddHook(privacy.HandleSessionChange)
 	return s
 }
