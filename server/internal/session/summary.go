@@ -70,6 +70,16 @@ const comparedEffortQuery = `
 	WHERE effort.session_id IN ?
 	ORDER BY effort.sport DESC, effort.time_s`
 
+// CompareEfforts returns the efforts of the given sessions, runs first and
+// shortest first. It performs no access check.
+func CompareEfforts(db *gorm.DB, sessionIDs []uuid.UUID) ([]ComparedEffort, error) {
+	var efforts []ComparedEffort
+	if err := db.Raw(comparedEffortQuery, sessionIDs).Scan(&efforts).Error; err != nil {
+		return nil, fmt.Errorf("compare efforts: %w", err)
+	}
+	return efforts, nil
+}
+
 // summarizeSessions takes two queries for any number of sessions.
 func summarizeSessions(db *gorm.DB, sessions []model.Session) ([]Summary, error) {
 	summaries := make([]Summary, len(sessions))
@@ -93,9 +103,9 @@ func summarizeSessions(db *gorm.DB, sessions []model.Session) ([]Summary, error)
 		summaryByID[rank.SessionID].Rank = &rank
 	}
 
-	var efforts []ComparedEffort
-	if err := db.Raw(comparedEffortQuery, ids).Scan(&efforts).Error; err != nil {
-		return nil, fmt.Errorf("compare efforts: %w", err)
+	efforts, err := CompareEfforts(db, ids)
+	if err != nil {
+		return nil, err
 	}
 	for _, effort := range efforts {
 		summary := summaryByID[effort.SessionID]
