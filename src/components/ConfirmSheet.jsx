@@ -12,6 +12,7 @@ export function ConfirmSheet({
   confirmTitle,
   cancelTitle,
   isDestructive = true,
+  isConfirmDisabled = false,
   onConfirm,
   onClose,
   ...sheetProps
@@ -33,6 +34,7 @@ export function ConfirmSheet({
           <Button
             title={confirmTitle}
             variant={isDestructive ? 'danger' : 'primary'}
+            isDisabled={isConfirmDisabled}
             isLoading={confirmation.isPending}
             onPress={() => confirmation.mutate(undefined, { onSuccess: closeSheet })}
           />

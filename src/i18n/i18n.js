@@ -1,24 +1,30 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import auth from './en/auth.json';
+import bests from './en/bests.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
 import feed from './en/feed.json';
+import history from './en/history.json';
 import profile from './en/profile.json';
 import record from './en/record.json';
 import sessions from './en/sessions.json';
+import summary from './en/summary.json';
 import units from './en/units.json';
 import unsent from './en/unsent.json';
 
 // A key starts with the name of its file: `auth.signIn` is `signIn` in en/auth.json.
 const en = {
   auth,
+  bests,
   common,
   errors,
   feed,
+  history,
   profile,
   record,
   sessions,
+  summary,
   units,
   unsent,
 };

@@ -1,5 +1,7 @@
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
+import { SessionSummaryScreen } from '../screens/SessionSummary/SessionSummaryScreen';
 import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScreen';
 
 /**
@@ -8,6 +10,8 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
  */
 export const stackScreens = {
   EditProfile: { component: EditProfileScreen, isModal: true },
+  PersonalBests: { component: PersonalBestsScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
+  SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },
   UnsentChanges: { component: UnsentChangesScreen },
 };

@@ -54,6 +54,7 @@ export function useSessionHistory(filter) {
   return {
     ...history,
     query,
+    error: query.error ?? totalsQuery.error,
     refresh: () => Promise.all([query.refetch(), totalsQuery.refetch()]),
   };
 }

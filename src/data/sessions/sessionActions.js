@@ -1,13 +1,14 @@
 import { getSimplifiedLines } from '../../track/lines';
+import { getAveragePaceSPerKm } from '../../track/pace';
 import { encodePolyline } from '../../track/polyline';
-import { getAveragePace, getSessionSubject } from './sessionView';
+import { getSessionSubject } from './sessionView';
 
 /** The server recomputes the rank and the efforts, so the old ones are hidden meanwhile. */
 function getTrimChanges(session, { points, elapsedTimeS, ...totals }) {
   return {
     ...totals,
     endedAt: new Date(Date.parse(session.startedAt) + elapsedTimeS * 1000).toISOString(),
-    avgPaceSPerKm: getAveragePace(totals),
+    avgPaceSPerKm: getAveragePaceSPerKm(totals),
     polylines: getSimplifiedLines(points).map(encodePolyline),
     isPlausible: true,
     rank: null,

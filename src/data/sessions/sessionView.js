@@ -1,4 +1,5 @@
 import { formatIsoDate } from '../../format/dates';
+import { getAveragePaceSPerKm } from '../../track/pace';
 
 /**
  * @typedef {import('../api/schema').components['schemas']['Session']} StoredSession
@@ -16,17 +17,13 @@ export function isSessionWrite({ type }) {
   return ['uploadSession', 'updateSession', 'trimSession', 'deleteSession'].includes(type);
 }
 
-export function getAveragePace({ distanceM, movingTimeS }) {
-  return distanceM > 0 ? movingTimeS / (distanceM / 1000) : null;
-}
-
 /** Gives a session that is only on the phone the shape of a stored one. */
 export function fromLocalSummary(summary) {
   return {
     ...summary,
     title: summary.title ?? '',
     localDate: formatIsoDate(summary.startedAt),
-    avgPaceSPerKm: getAveragePace(summary),
+    avgPaceSPerKm: getAveragePaceSPerKm(summary),
     isPlausible: true,
     bestEfforts: [],
     isLocal: true,

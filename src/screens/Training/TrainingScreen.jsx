@@ -1,6 +1,7 @@
 import { PaneScreen } from '../../components/PaneScreen';
+import { HistoryPane } from '../History/HistoryPane';
 
-const PANES = {};
+const PANES = { history: HistoryPane };
 
 export function TrainingScreen() {
   return <PaneScreen panes={PANES} />;

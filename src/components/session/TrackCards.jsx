@@ -1,0 +1,30 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { radii } from '../../theme/metrics';
+import { Notice } from '../Notice';
+import { Skeleton } from '../Skeleton';
+import { SessionElevation } from './SessionElevation';
+import { SplitsCard } from './SplitsCard';
+
+/** Splits and elevation from the track `query`, whose states take only their part of the page. */
+export function TrackCards({ session, query }) {
+  const { t } = useTranslation();
+  const track = query.data;
+
+  if (track) {
+    return (
+      <>
+        <SplitsCard points={track.points} sport={session.sport} />
+        <SessionElevation session={session} track={track} />
+      </>
+    );
+  }
+  if (query.isPaused) {
+    return <Notice icon={CloudOff} color="accent" message={t('sessions.trackOffline')} />;
+  }
+  if (query.isError) {
+    const action = { title: t('common.retry'), onPress: () => query.refetch() };
+    return <Notice color="danger" message={t('sessions.trackError')} action={action} />;
+  }
+  return <Skeleton height={240} radius={radii.card} count={2} />;
+}

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Skeleton } from '../../components/Skeleton';
+import { SPORT_ICONS } from '../../components/SportPicker';
+import { useSessionHistory } from '../../data/hooks/sessions';
+import { HistoryHeader } from './HistoryHeader';
+import { insertWeekHeaders } from './insertWeekHeaders';
+import { SessionRow } from './SessionRow';
+import { WeekHeader } from './WeekHeader';
+
+const NO_FILTER = {};
+
+function EmptyHistory({ filter, onClearFilter }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isFiltered = Boolean(filter.sport || filter.month);
+  const keyPrefix = isFiltered ? 'history.noMatch' : 'history.empty';
+  return (
+    <EmptyState
+      icon={SPORT_ICONS[filter.sport ?? 'run']}
+      title={t(`${keyPrefix}.title`)}
+      message={t(`${keyPrefix}.message`)}
+      action={{
+        title: t(`${keyPrefix}.action`),
+        onPress: isFiltered ? onClearFilter : () => navigation.navigate('Record'),
+      }}
+    />
+  );
+}
+
+function renderItem({ item }) {
+  return item.isWeek ? <WeekHeader week={item} /> : <SessionRow session={item} />;
+}
+
+export function HistoryPane() {
+  const [filter, setFilter] = useState(NO_FILTER);
+  const history = useSessionHistory(filter);
+  const { sessions, query } = history;
+  const isComplete = query.data !== undefined && !query.hasNextPage;
+  const items = useMemo(() => insertWeekHeaders(sessions, { isComplete }), [sessions, isComplete]);
+
+  return (
+    <PagedList
+      query={query}
+      items={items}
+      getItemType={(item) => (item.isWeek ? 'week' : 'session')}
+      renderItem={renderItem}
+      onRefresh={history.refresh}
+      header={<HistoryHeader history={history} filter={filter} onFilterChange={setFilter} />}
+      skeleton={<Skeleton height={82} count={5} />}
+      empty={<EmptyHistory filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />}
+    />
+  );
+}

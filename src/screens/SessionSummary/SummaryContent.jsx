@@ -1,0 +1,61 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { HeroScrollContent } from '../../components/HeroScrollContent';
+import { Screen } from '../../components/Screen';
+import { SegmentsBar } from '../../components/session/SegmentsBar';
+import { SessionHero } from '../../components/session/SessionHero';
+import { SessionOverview } from '../../components/session/SessionOverview';
+import { TrackCards } from '../../components/session/TrackCards';
+import { useSessionTrack } from '../../data/hooks/sessions';
+import { getSessionTitle } from '../../format/sessions';
+import { spacing } from '../../theme/metrics';
+import { MIN_POINT_COUNT } from '../../track/limits';
+import { DiscardRow } from './DiscardRow';
+import { EffortsCard } from './EffortsCard';
+import { Highlights } from './Highlights';
+import { NewBestCards } from './NewBestCards';
+import { RecordingNote } from './RecordingNote';
+import { RenameButton } from './RenameButton';
+import { StatusNotice } from './StatusNotice';
+import { TrimRow } from './TrimRow';
+import { VisibilityControl } from './VisibilityControl';
+
+export function SummaryContent({ session, onDiscardStart }) {
+  const trackQuery = useSessionTrack(session);
+  const track = trackQuery.data;
+  const [isTrimOpen, setIsTrimOpen] = useState(false);
+  const canTrim = track?.points.length > MIN_POINT_COUNT;
+  // The segments of a local session have no moving time until its track is read.
+  const segments = track?.segments ?? (session.isLocal ? [] : session.segments);
+
+  return (
+    <Screen tone="dark" isFullBleed>
+      <HeroScrollContent
+        hero={<SessionHero session={session} track={track} />}
+        title={getSessionTitle(session)}
+        gap={spacing.md}
+      >
+        <SessionOverview session={session} titleAction={<RenameButton session={session} />} />
+        <StatusNotice session={session} onTrim={canTrim ? () => setIsTrimOpen(true) : undefined} />
+        <NewBestCards efforts={session.bestEfforts} sport={session.sport} />
+        <Highlights session={session} />
+        <SegmentsBar segments={segments} />
+        <TrackCards session={session} query={trackQuery} />
+        <EffortsCard efforts={session.bestEfforts} />
+        <VisibilityControl session={session} />
+        <View>
+          {canTrim && (
+            <TrimRow
+              session={session}
+              track={track}
+              isOpen={isTrimOpen}
+              onOpenChange={setIsTrimOpen}
+            />
+          )}
+          <DiscardRow session={session} onDiscardStart={onDiscardStart} />
+        </View>
+        <RecordingNote session={session} />
+      </HeroScrollContent>
+    </Screen>
+  );
+}
