@@ -10,10 +10,10 @@ const HALO_WIDTH = 11;
 const MIN_VIEW_RADIUS_M = 150;
 
 /** The bounds of `coordinates`, widened so that a very short track still shows its streets. */
-export function getViewBounds(coordinates) {
+export function getViewBounds(coordinates, minRadiusM = MIN_VIEW_RADIUS_M) {
   const { minLat, minLng, maxLat, maxLng } = getBounds(coordinates);
   const center = { lat: (minLat + maxLat) / 2, lng: (minLng + maxLng) / 2 };
-  const smallest = getBoundsAround(center, MIN_VIEW_RADIUS_M);
+  const smallest = getBoundsAround(center, minRadiusM);
   return {
     minLat: Math.min(minLat, smallest.minLat),
     minLng: Math.min(minLng, smallest.minLng),
