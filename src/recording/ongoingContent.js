@@ -1,6 +1,8 @@
 import { formatDuration } from '../format/numbers';
+import { joinDetails } from '../format/text';
 import { i18n } from '../i18n/i18n';
-import { getAveragePaceSPerKm, getCurrentPaceSPerKm, getDisplayStatus } from './recorderState';
+import { getAveragePaceSPerKm } from '../track/pace';
+import { getCurrentPaceSPerKm, getDisplayStatus } from './recorderState';
 
 /** Returns a line such as "Recording run" or "Ride paused". */
 export function getStatusTitle(state) {
@@ -20,11 +22,11 @@ function getShownPaceSPerKm(state) {
 export function getNotificationContent({ state, movingTimeS, unitFormat }) {
   return {
     title: getStatusTitle(state),
-    body: [
+    body: joinDetails(
       formatDuration(movingTimeS),
       unitFormat.formatDistanceWithUnit(state.distanceM),
       unitFormat.formatPaceWithUnit(getShownPaceSPerKm(state), state.mode),
-    ].join(' · '),
+    ),
   };
 }
 

@@ -3,7 +3,6 @@ import { ZERO_TOTALS } from '../track/points';
 /** A shorter distance is mostly position error. */
 const MIN_SAVED_DISTANCE_M = 10;
 const MIN_PACE_SPEED_MPS = 0.45;
-const MIN_PACE_DISTANCE_M = 30;
 
 /**
  * @typedef {object} RecorderState
@@ -66,8 +65,4 @@ export function getDisplayStatus({ status, isAutoPaused }) {
 /** Returns the current pace, or null when it is unknown or too slow to mean anything. */
 export function getCurrentPaceSPerKm({ speedMps }) {
   return speedMps >= MIN_PACE_SPEED_MPS ? 1000 / speedMps : null;
-}
-
-export function getAveragePaceSPerKm({ distanceM, movingTimeS }) {
-  return distanceM >= MIN_PACE_DISTANCE_M ? movingTimeS / (distanceM / 1000) : null;
 }

@@ -20,7 +20,7 @@ export function ActivePanel({ permission }) {
   const movingTimeS = useMovingTimeS();
 
   return (
-    <RecordPanel footer={<SessionControls canResume={!permission.isMissing} />}>
+    <RecordPanel footer={<SessionControls canResume={permission.isGranted} />}>
       {state.hasWriteError && <Notice color="danger" message={t('record.writeError')} />}
       <LiveDistance distanceM={state.distanceM} isDimmed={getDisplayStatus(state) !== 'recording'}>
         <AveragePace />

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useRecorderState } from '../../data/hooks/recorder';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { getAveragePaceSPerKm } from '../../recording/recorderState';
+import { getAveragePaceSPerKm } from '../../track/pace';
 
 export function AveragePace() {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Scan from 'lucide-react-native/icons/scan';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { EdgeFade } from '../../components/Gradients';
 import { IconButton } from '../../components/IconButton';
 import { Row } from '../../components/Row';
 import { useContentInsets } from '../../components/Screen';
@@ -46,6 +47,7 @@ export function RecordMap({ permission, routeCoordinates }) {
           onPan={camera.releaseCamera}
         />
       )}
+      <EdgeFade edge="top" color={mapColors.land} height={barBottom} />
       {!position && permission.foreground && (
         <LocationPlaceholder
           permission={permission}

@@ -1,7 +1,7 @@
 import { StatRow } from '../../components/StatRow';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { getAveragePaceSPerKm } from '../../recording/recorderState';
 import { spacing } from '../../theme/metrics';
+import { getAveragePaceSPerKm } from '../../track/pace';
 
 export function RecordedTotals({ state }) {
   const { getDistanceStat, getTimeStat, getPaceStat } = useUnitFormat();

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Tag } from '../../components/Tag';
 import { useRecorderState } from '../../data/hooks/recorder';
+import { joinDetails } from '../../format/text';
 import { getDisplayStatus } from '../../recording/recorderState';
 import { colors, palettes } from '../../theme/colors';
 
@@ -17,7 +18,7 @@ export function StatusTag({ signal }) {
       <Tag
         color="overlay"
         dotColor={DOT_COLORS[keys.at(-1)] ?? colors.amber}
-        title={keys.map((key) => t(`record.statuses.${key}`)).join(' · ')}
+        title={joinDetails(...keys.map((key) => t(`record.statuses.${key}`)))}
       />
     </View>
   );

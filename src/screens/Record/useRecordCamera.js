@@ -1,25 +1,23 @@
 import { useState } from 'react';
-import { getBounds, getDistanceM, offsetCoordinate } from '../../track/geometry';
+import { getViewBounds } from '../../components/map/TrackMap';
+import { getBoundsAround, getDistanceM, offsetCoordinate } from '../../track/geometry';
 
-const VIEW_RADIUS_M = 300;
+const FOLLOW_RADIUS_M = 250;
+const MIN_OVERVIEW_RADIUS_M = 600;
 const OVERVIEW_MARGIN_M = 150;
 const REFIT_DISTANCE_M = 40;
 const MAX_FITTED_POINT_COUNT = 500;
-
-function getCorners(center, radiusM) {
-  return [offsetCoordinate(center, -radiusM, -radiusM), offsetCoordinate(center, radiusM, radiusM)];
-}
 
 /** Reads a bounded number of `points`, so a refit costs the same at any length of track. */
 function getOverviewBounds({ position, points, routeCoordinates = [] }) {
   const stride = Math.ceil(points.length / MAX_FITTED_POINT_COUNT);
   const coordinates = [
     ...routeCoordinates,
-    ...getCorners(points[0] ?? position, routeCoordinates.length > 0 ? 0 : VIEW_RADIUS_M),
-    ...getCorners(position, OVERVIEW_MARGIN_M),
+    offsetCoordinate(position, -OVERVIEW_MARGIN_M, -OVERVIEW_MARGIN_M),
+    offsetCoordinate(position, OVERVIEW_MARGIN_M, OVERVIEW_MARGIN_M),
   ];
   for (let index = 0; index < points.length; index += stride) coordinates.push(points[index]);
-  return getBounds(coordinates);
+  return getViewBounds(coordinates, MIN_OVERVIEW_RADIUS_M);
 }
 
 /**
@@ -33,7 +31,7 @@ export function useRecordCamera({ position, points, routeCoordinates }) {
   function fitCamera(nextView) {
     const bounds =
       nextView === 'follow'
-        ? getBounds(getCorners(position, VIEW_RADIUS_M))
+        ? getBoundsAround(position, FOLLOW_RADIUS_M)
         : getOverviewBounds({ position, points, routeCoordinates });
     setView(nextView);
     setFit({ bounds, position, routeCoordinates });
