@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { openSync, readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isResponding } from '../../dev/scripts/healthCheck.mjs';
+import { createSeedCache } from './seedCache.mjs';
 
 const ADMIN_DATABASE_URL =
   process.env.TEST_DATABASE_URL ?? 'postgres://postgres:postgres@localhost:5432/postgres';
@@ -17,9 +18,12 @@ const DELETE_NAMESPACE_SCRIPT = `
     if queue:find(ARGV[1], 1, true) then redis.call('SREM', 'asynq:queues', queue) end
   end`;
 
+function executeSql(statement) {
+  execFileSync('psql', ['--command', statement, ADMIN_DATABASE_URL], { stdio: 'pipe' });
+}
+
 function deleteNamespace(namespace) {
-  const dropStatement = `DROP DATABASE IF EXISTS ${namespace} WITH (FORCE)`;
-  execFileSync('psql', ['--quiet', '--command', dropStatement, ADMIN_DATABASE_URL]);
+  executeSql(`DROP DATABASE IF EXISTS ${namespace} WITH (FORCE)`);
   execFileSync('redis-cli', ['-u', REDIS_URL, 'EVAL', DELETE_NAMESPACE_SCRIPT, '0', namespace]);
 }
 
@@ -28,6 +32,12 @@ export function startApiServer({ apiUrl, previewUrl, namespace, mediaDirectory, 
   const databaseUrl = new URL(ADMIN_DATABASE_URL);
   databaseUrl.pathname = namespace;
   const logFile = openSync(logPath, 'a');
+
+  const seedCache = createSeedCache({ databaseUrl: databaseUrl.href, mediaDirectory });
+  if (seedCache.hasEntry()) {
+    executeSql(`CREATE DATABASE ${namespace}`);
+    seedCache.restoreEntry();
+  }
 
   // `go run` does not forward signals, so they are sent to a process group of its own.
   const child = spawn('go', ['-C', 'server', 'run', '-ldflags=-s -w', './dev'], {
@@ -69,6 +79,7 @@ export function startApiServer({ apiUrl, previewUrl, namespace, mediaDirectory, 
         }
         await sleep(POLL_INTERVAL_MS);
       }
+      if (!seedCache.hasEntry()) seedCache.saveEntry();
     },
     async stop() {
       process.off('exit', cleanUpOnExit);
