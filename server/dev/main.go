@@ -14,6 +14,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"paceflock/server/dev/fakepush"
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
@@ -41,11 +42,14 @@ func run() error {
 		return err
 	}
 
+	pushGateway := fakepush.NewGateway(os.Stdout)
 	options := app.Options{
-		Config: cfg,
-		Logger: slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
-		Clock:  clock.System{},
-		Mailer: consoleMailer{},
+		Config:      cfg,
+		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
+		Clock:       clock.System{},
+		Mailer:      consoleMailer{},
+		PushGateway: pushGateway,
+		WrapHandler: pushGateway.WrapHandler,
 	}
 	if err := seedEmptyDatabase(ctx, options); err != nil {
 		return err

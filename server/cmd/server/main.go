@@ -16,6 +16,7 @@ import (
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
 	"paceflock/server/internal/mail"
+	"paceflock/server/internal/notification"
 )
 
 func main() {
@@ -38,9 +39,10 @@ func run() error {
 		return err
 	}
 	return app.Run(ctx, app.Options{
-		Config: cfg,
-		Logger: slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
-		Clock:  clock.System{},
-		Mailer: mailer,
+		Config:      cfg,
+		Logger:      slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
+		Clock:       clock.System{},
+		Mailer:      mailer,
+		PushGateway: notification.UnavailableGateway{},
 	})
 }

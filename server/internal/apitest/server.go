@@ -27,6 +27,7 @@ import (
 	"paceflock/server/internal/config"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/mail"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/storetest"
 )
 
@@ -69,10 +70,11 @@ func NewServer(tb testing.TB, overrides ...Option) *Server {
 
 	clock := clocktest.New(time.Date(2026, time.June, 10, 12, 0, 0, 0, time.UTC))
 	options := app.Options{
-		Config: cfg,
-		Logger: slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Clock:  clock,
-		Mailer: mail.Unavailable{},
+		Config:      cfg,
+		Logger:      slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
+		Clock:       clock,
+		Mailer:      mail.Unavailable{},
+		PushGateway: notification.UnavailableGateway{},
 	}
 	return startServer(tb, clock, options, overrides)
 }

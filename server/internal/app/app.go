@@ -19,16 +19,20 @@ import (
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/mail"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/ratelimit"
 	"paceflock/server/internal/realtime"
 )
 
 // Options holds what an entry point chooses: the settings and the external boundaries.
 type Options struct {
-	Config config.Config
-	Logger *slog.Logger
-	Clock  clock.Clock
-	Mailer mail.Mailer
+	Config      config.Config
+	Logger      *slog.Logger
+	Clock       clock.Clock
+	Mailer      mail.Mailer
+	PushGateway notification.PushGateway
+	// WrapHandler is optional, and lets an entry point serve endpoints of its own beside the API.
+	WrapHandler func(http.Handler) http.Handler
 }
 
 // App is one server instance.
@@ -89,6 +93,9 @@ func (a *App) initialize(ctx context.Context) error {
 		Limiter:  a.Limiter,
 		Hub:      a.Hub,
 	})
+	if err == nil && a.WrapHandler != nil {
+		a.Handler = a.WrapHandler(a.Handler)
+	}
 	return err
 }
 

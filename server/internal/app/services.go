@@ -4,6 +4,7 @@ import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/session"
 )
@@ -23,6 +24,7 @@ func (a *App) buildServices() api.Services {
 		BcryptCost:     a.Config.BcryptCost,
 	}
 	s.Accounts.RegisterJobs(a.Jobs)
+	s.Notifications = notification.NewService(a.DB, a.Clock, a.Hub, a.Jobs, a.PushGateway)
 	s.Sessions = session.NewService(a.DB)
 	s.Privacy = privacy.NewService(a.DB)
 	s.Accounts.OnProfileUpdate(s.Privacy.HandleProfileUpdate)
