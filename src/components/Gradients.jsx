@@ -31,8 +31,9 @@ export function GradientFill({ from, to }) {
 /** Fades its parent's `top` or `bottom` edge into `color`, so that text on a map is legible. */
 export function EdgeFade({ edge, color, height }) {
   const id = useId();
+  // The overlap of one point covers the seam where the parent ends between two pixels.
   return (
-    <GradientLayer id={id} style={{ left: 0, right: 0, [edge]: 0, height }}>
+    <GradientLayer id={id} style={{ left: 0, right: 0, [edge]: -1, height }}>
       <LinearGradient id={id} x1={0} y1={0} x2={0} y2={1}>
         <Stop offset={0} stopColor={color} stopOpacity={edge === 'top' ? 1 : 0} />
         <Stop offset={1} stopColor={color} stopOpacity={edge === 'top' ? 0 : 1} />
