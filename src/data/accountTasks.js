@@ -1,3 +1,5 @@
+import { startEventSync } from './events';
+import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
 import { startProfileSync } from './profile';
 import { startSessionUploads } from './sessions/sessionUploads';
 import { startWatchSync } from './watchSync';
@@ -11,7 +13,11 @@ function startRefetchOnReconnect({ realtime, queryClient }) {
  * account and returns the function that stops it.
  */
 export const accountTasks = [
+  startEventSync,
+  startInboxSync,
   startProfileSync,
+  startPushDisplay,
+  startPushRegistration,
   startRefetchOnReconnect,
   startSessionUploads,
   startWatchSync,

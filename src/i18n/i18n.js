@@ -4,8 +4,11 @@ import auth from './en/auth.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
 import errors from './en/errors.json';
+import events from './en/events.json';
 import feed from './en/feed.json';
 import history from './en/history.json';
+import location from './en/location.json';
+import notifications from './en/notifications.json';
 import profile from './en/profile.json';
 import record from './en/record.json';
 import sessions from './en/sessions.json';
@@ -19,8 +22,11 @@ const en = {
   bests,
   common,
   errors,
+  events,
   feed,
   history,
+  location,
+  notifications,
   profile,
   record,
   sessions,

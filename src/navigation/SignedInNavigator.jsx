@@ -1,5 +1,6 @@
 import { useMe } from '../data/hooks/profile';
 import { UnitsContext } from '../format/useUnitFormat';
+import { OpenLinkContext } from '../openLinkContext';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { LimitToast } from '../screens/Record/LimitToast';
 import { RecoveryPrompt } from '../screens/Record/RecoveryPrompt';
@@ -17,12 +18,14 @@ export function SignedInNavigator({ linkStore }) {
   if (!me.displayName) return <RootStack screens={ONBOARDING_SCREENS} />;
   return (
     <UnitsContext value={me.units}>
-      <RootStack screens={MAIN_SCREENS}>
-        <DeepLinkOpener linkStore={linkStore} />
-        <RejectedWriteToast />
-        <RecoveryPrompt />
-        <LimitToast />
-      </RootStack>
+      <OpenLinkContext value={linkStore.getState().openLink}>
+        <RootStack screens={MAIN_SCREENS}>
+          <DeepLinkOpener linkStore={linkStore} />
+          <RejectedWriteToast />
+          <RecoveryPrompt />
+          <LimitToast />
+        </RootStack>
+      </OpenLinkContext>
     </UnitsContext>
   );
 }

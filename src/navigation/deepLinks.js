@@ -30,16 +30,16 @@ function parseDeepLink(url) {
 
 /** A store with the `route` of the last link or notification, kept until a user is signed in. */
 export function watchDeepLinks(platform) {
-  const linkStore = createStore(() => ({ route: null }));
+  const linkStore = createStore(() => ({ route: null, openLink }));
 
-  function receiveUrl(url) {
+  function openLink(url) {
     const route = parseDeepLink(url);
     if (route) linkStore.setState({ route });
   }
 
-  Linking.getInitialURL().then(receiveUrl);
-  Linking.addEventListener('url', ({ url }) => receiveUrl(url));
-  platform.notifications.onOpen(receiveUrl);
+  Linking.getInitialURL().then(openLink);
+  Linking.addEventListener('url', ({ url }) => openLink(url));
+  platform.notifications.onOpen(openLink);
   return linkStore;
 }
 

@@ -1,4 +1,5 @@
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummary/SessionSummaryScreen';
@@ -10,6 +11,7 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
  */
 export const stackScreens = {
   EditProfile: { component: EditProfileScreen, isModal: true },
+  Notifications: { component: NotificationsScreen },
   PersonalBests: { component: PersonalBestsScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
   SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },

@@ -12,11 +12,13 @@ export const queryKeys = {
   crews: ['crews'],
   events: ['events'],
   goals: ['goals'],
+  location: ['location'],
   me: ['me'],
   notifications: ['notifications'],
   plans: ['plans'],
   posts: ['posts'],
   presence: ['presence'],
+  pushToken: ['pushToken'],
   routes: ['routes'],
   sessions: ['sessions'],
 };

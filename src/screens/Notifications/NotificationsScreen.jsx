@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import { useContext, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { useNotifications } from '../../data/hooks/notifications';
+import { OpenLinkContext } from '../../openLinkContext';
+import { usePlatform } from '../../platformContext';
+import { radii } from '../../theme/metrics';
+import { NotificationRow } from './NotificationRow';
+import { useUnreadIds } from './useUnreadIds';
+
+export function NotificationsScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const platform = usePlatform();
+  const openLink = useContext(OpenLinkContext);
+  const query = useNotifications();
+  const unreadIds = useUnreadIds(query.data);
+
+  useEffect(() => {
+    platform.notifications.requestPermission().catch(console.warn);
+  }, [platform]);
+
+  function openEvents() {
+    navigation.navigate('Tabs', { screen: 'Explore', params: { pane: 'events' } }, { pop: true });
+  }
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('notifications.title')} />
+      <PagedList
+        query={query}
+        skeleton={<Skeleton height={86} radius={radii.card} count={5} />}
+        empty={
+          <EmptyState
+            icon={Bell}
+            title={t('notifications.emptyTitle')}
+            message={t('notifications.emptyMessage')}
+            action={{ title: t('notifications.emptyAction'), onPress: openEvents }}
+          />
+        }
+        renderItem={({ item }) => (
+          <NotificationRow
+            notification={item}
+            isUnread={unreadIds.includes(item.id)}
+            onPress={() => openLink(item.url)}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
