@@ -8,22 +8,18 @@ const unavailableLiveActivity = {
   end: async () => {},
 };
 
-/** @returns {import('./types').LiveActivity} */
+/**
+ * The module runs calls concurrently, so a caller must await each one before the next.
+ *
+ * @returns {import('./types').LiveActivity}
+ */
 export function createLiveActivity() {
   if (Platform.OS !== 'ios') return unavailableLiveActivity;
 
   const nativeModule = requireNativeModule('LiveActivity');
-  let lastCall = Promise.resolve();
-
-  // The module runs calls concurrently, and an `end` that overtook a `start` would end nothing.
-  function enqueueCall(call) {
-    lastCall = lastCall.then(call, call);
-    return lastCall;
-  }
-
   return {
-    start: (content) => enqueueCall(() => nativeModule.start(content)),
-    update: (content) => enqueueCall(() => nativeModule.update(content)),
-    end: () => enqueueCall(() => nativeModule.end()),
+    start: (content) => nativeModule.start(content),
+    update: (content) => nativeModule.update(content),
+    end: () => nativeModule.end(),
   };
 }
