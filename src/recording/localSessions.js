@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore } from 'zustand/vanilla';
-import { BATCH_POINT_COUNT, fromBatches, getBatchCount, toBatches } from '../track/batches';
+import { fromBatches, getBatchCount, toBatches } from '../track/batches';
 import { MIN_POINT_COUNT } from '../track/limits';
 import { getSimplifiedLines } from '../track/lines';
 import { encodePolyline } from '../track/polyline';
@@ -9,7 +9,7 @@ import { trimTrack } from '../track/trim';
 import { createRecordStorage } from './recordStorage';
 
 /**
- * @typedef {object} LocalSummary Also holds the details given to `add` and `update`.
+ * @typedef {object} LocalSummary Also holds the details given to `add`.
  * @property {string} id
  * @property {string} startedAt ISO 8601, like `endedAt`.
  * @property {string} endedAt
@@ -23,7 +23,6 @@ import { createRecordStorage } from './recordStorage';
  * @property {{ mode: string, startS: number, endS: number, distanceM: number }[]} segments
  * @property {string[]} polylines Encoded and simplified.
  * @property {number} pointCount
- * @property {number} batchCount
  */
 
 function summarizeTrack(track, startTimeMs) {
@@ -42,7 +41,6 @@ function summarizeTrack(track, startTimeMs) {
     segments: track.segments.map(({ movingTimeS, ...segment }) => segment),
     polylines: getSimplifiedLines(track.points).map(encodePolyline),
     pointCount,
-    batchCount: getBatchCount(pointCount),
   };
 }
 
@@ -94,18 +92,13 @@ export function createLocalSessions({ userId, storage = AsyncStorage }) {
     return summary;
   }
 
-  /** A trim leaves the stored batches as they are, so `pointCount` decides where they end. */
-  async function readPoints({ id, pointCount, batchCount }, batchIndex) {
-    if (batchIndex >= batchCount) return [];
-    const points = fromBatches([await records.readBatch(id, batchIndex)]);
-    return points.slice(0, pointCount - batchIndex * BATCH_POINT_COUNT);
-  }
-
-  async function readTrack(summary) {
-    const reads = Array.from({ length: summary.batchCount }, (_, index) =>
-      readPoints(summary, index),
+  async function readTrack({ id, pointCount, segments, elapsedTimeS }) {
+    const reads = Array.from({ length: getBatchCount(pointCount) }, (_, index) =>
+      records.readBatch(id, index),
     );
-    return buildTrack((await Promise.all(reads)).flat(), summary.segments, summary.elapsedTimeS);
+    // A trim leaves the stored batches as they are, so `pointCount` decides where they end.
+    const points = fromBatches(await Promise.all(reads)).slice(0, pointCount);
+    return buildTrack(points, segments, elapsedTimeS);
   }
 
   return {
@@ -131,16 +124,6 @@ export function createLocalSessions({ userId, storage = AsyncStorage }) {
         }
         return writeSummary(summary);
       }),
-
-    update: (id, details) =>
-      enqueueForSession(id, (summary) => writeSummary({ ...summary, ...details })),
-
-    /** Resolves the request body of one batch, or null past the last. */
-    readBatch: (id, index) =>
-      enqueueForSession(
-        id,
-        async (summary) => toBatches(await readPoints(summary, index))[0] ?? null,
-      ),
 
     readTrack: (id) => enqueueForSession(id, readTrack),
 

@@ -1,4 +1,4 @@
-export const BATCH_POINT_COUNT = 500;
+const BATCH_POINT_COUNT = 500;
 
 const COLUMNS = ['t', 'lat', 'lng', 'altM', 'accuracyM', 'distanceM', 'movingTimeS', 'elevGainM'];
 

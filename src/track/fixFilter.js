@@ -1,7 +1,7 @@
 import { getDistanceM, getSpeedMps } from './geometry';
 import { SPEED_LIMITS } from './modes';
 
-export const MAX_ACCURACY_M = 30;
+const MAX_ACCURACY_M = 30;
 const SAMPLE_INTERVAL_MS = 2000;
 const SAMPLE_DISTANCE_M = 5;
 const MIN_GAP_MS = 60_000;

@@ -3,14 +3,13 @@ import { projectCoordinate } from './geometry';
 
 const SIMPLIFICATION_TOLERANCE_M = 2;
 
-/** Removes the coordinates that lie within `toleranceM` of the line through the others. */
-export function simplifyLine(coordinates, toleranceM = SIMPLIFICATION_TOLERANCE_M) {
+function simplifyLine(coordinates) {
   const projected = coordinates.map(({ lat, lng }) => ({
     ...projectCoordinate({ lat, lng }, coordinates[0]),
     lat,
     lng,
   }));
-  return simplify(projected, toleranceM).map(({ lat, lng }) => ({ lat, lng }));
+  return simplify(projected, SIMPLIFICATION_TOLERANCE_M).map(({ lat, lng }) => ({ lat, lng }));
 }
 
 /** A point that adds no distance is drift during a stop, and is not drawn. */

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/Screen';
@@ -9,11 +10,13 @@ import { ReadyPanel } from './ReadyPanel';
 import { RecordMap } from './RecordMap';
 import { useLocationPermission } from './useLocationPermission';
 
-/** Returns the ID of a session that was saved while this screen was open, or null. */
+/** Returns the ID of a session that was saved while this screen was on top, or null. */
 function useSavedSessionId() {
   const savedId = useRecorderState((state) => state.savedSession?.id ?? null);
-  const [earlierSavedId] = useState(savedId);
-  return savedId === earlierSavedId ? null : savedId;
+  const isFocused = useIsFocused();
+  const [ignoredId, setIgnoredId] = useState(savedId);
+  if (!isFocused && savedId !== ignoredId) setIgnoredId(savedId);
+  return savedId === ignoredId ? null : savedId;
 }
 
 /**

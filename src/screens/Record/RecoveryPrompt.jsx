@@ -38,7 +38,7 @@ function RecoverySheets({ state }) {
 
   function openSummary(sessionId) {
     // Record is open when a link launched the app, and then leads to the summary by itself.
-    const isRecordOpen = navigation.getState().routes.some(({ name }) => name === 'Record');
+    const isRecordOpen = navigation.getCurrentRoute().name === 'Record';
     if (sessionId && !isRecordOpen) navigation.navigate('SessionSummary', { sessionId });
   }
 
