@@ -30,6 +30,48 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /athletes/{id}:
+    get:
+      operationId: getAthlete
+      summary: Get a user's profile
+      description: A user who is blocked, has blocked the viewer or is deleted is a 404.
+      tags:
+        - Privacy
+      parameters:
+        - $ref: "#/components/parameters/Id"
+      responses:
+        "200":
+          description: The profile.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Athlete"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /athletes/{id}/sessions:
+    get:
+      operationId: listAthleteSessions
+      summary: List a user's sessions that the viewer may see, newest first
+      description: Private sessions are omitted, also for their owner.
+      tags:
+        - Privacy
+      parameters:
+        - $ref: "#/components/parameters/Id"
+        - name: sport
+          in: query
+          schema:
+            $ref: "#/components/schemas/Sport"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of sessions.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SharedSessionPage"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /auth/signup:
     post:
       operationId: signUp
@@ -330,6 +372,26 @@ paths:
           description: The token is registered.
         default:
           $ref: "#/components/responses/ErrorResponse"
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report a post, comment, event or user to the operator
+      description: Idempotent, and limited to 20 an hour. A post, comment or event
+        that the reporter may not see is a 404. A user can be reported despite a
+        block.
+      tags:
+        - Privacy
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReportInput"
+      responses:
+        "204":
+          description: The report is stored.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /sessions:
     get:
       operationId: listSessions
@@ -627,6 +689,84 @@ components:
             dotted path.
           additionalProperties:
             type: string
+    Athlete:
+      type: object
+      required:
+        - user
+        - createdAt
+        - totals
+        - sharedCrews
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        createdAt:
+          type: string
+          format: date-time
+        totals:
+          type: array
+          description: One item for each sport that has a listed session, most sessions
+            first.
+          items:
+            $ref: "#/components/schemas/AthleteTotals"
+        sharedCrews:
+          type: array
+          description: The crews that both the athlete and the viewer are in.
+          items:
+            $ref: "#/components/schemas/SharedCrew"
+    AthleteTotals:
+      type: object
+      description: The sums of the values that `GET /athletes/{id}/sessions` lists.
+      required:
+        - sport
+        - sessionCount
+        - distanceM
+        - movingTimeS
+      properties:
+        sport:
+          $ref: "#/components/schemas/Sport"
+        sessionCount:
+          type: integer
+        distanceM:
+          type: number
+          format: double
+        movingTimeS:
+          type: number
+          format: double
+    SharedCrew:
+      type: object
+      required:
+        - id
+        - name
+        - icon
+        - color
+        - memberCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        icon:
+          type: string
+          description: As in `Crew`.
+        color:
+          type: string
+          description: As in `Crew`.
+        memberCount:
+          type: integer
+    SharedSessionPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/SharedSession"
+        nextCursor:
+          type: string
+          nullable: true
     Credentials:
       type: object
       additionalProperties: false
@@ -894,6 +1034,41 @@ components:
           type: string
           minLength: 1
           maxLength: 512
+    ReportSubjectType:
+      type: string
+      enum:
+        - post
+        - comment
+        - event
+        - user
+    ReportReason:
+      type: string
+      enum:
+        - spam
+        - harassment
+        - inappropriate
+        - dangerous
+        - privacy
+        - other
+    ReportInput:
+      type: object
+      additionalProperties: false
+      required:
+        - subjectType
+        - subjectId
+        - reason
+      properties:
+        subjectType:
+          $ref: "#/components/schemas/ReportSubjectType"
+        subjectId:
+          type: string
+          format: uuid
+        reason:
+          $ref: "#/components/schemas/ReportReason"
+        details:
+          type: string
+          maxLength: 1000
+          x-go-type-skip-optional-pointer: true
     Sport:
       type: string
       enum:
@@ -1362,12 +1537,14 @@ components:
         - title
         - sport
         - startedAt
+        - localStartedAt
         - timeZone
         - localDate
         - isClipped
         - distanceM
         - movingTimeS
         - avgPaceSPerKm
+        - isPlausible
         - polylines
         - bestEfforts
       properties:
@@ -1384,6 +1561,9 @@ components:
         startedAt:
           type: string
           format: date-time
+        localStartedAt:
+          type: string
+          description: As in `Session`.
         timeZone:
           type: string
         localDate:
@@ -1401,6 +1581,8 @@ components:
           type: number
           format: double
           nullable: true
+        isPlausible:
+          type: boolean
         polylines:
           type: array
           description: The visible lines. Empty when the whole track is hidden.

@@ -66,6 +66,7 @@ func loadConfig() (config.Config, error) {
 		"HTTP_ADDRESS":    "127.0.0.1:8080",
 		"MEDIA_DIRECTORY": "../build/media",
 		"LOG_LEVEL":       "warn",
+		"OPERATOR_EMAIL":  "operator@paceflock.test",
 		"PREVIEW_ORIGIN":  "http://localhost:8081,http://127.0.0.1:8081",
 	}
 	for name, value := range env.ToMap(os.Environ()) {

@@ -32,9 +32,9 @@ CREATE TABLE reports (
     reason       text NOT NULL,
     details      text NOT NULL CHECK (char_length(details) <= 1000),
     created_at   timestamptz NOT NULL,
-    mailed_at    timestamptz,
-    UNIQUE (reporter_id, subject_type, subject_id)
+    mailed_at    timestamptz
 );
+CREATE UNIQUE INDEX reports_replay_key ON reports (reporter_id, subject_id, reason, md5(details), md5(quotation));
 CREATE INDEX reports_author_id_idx ON reports (author_id);
 CREATE INDEX reports_unmailed_idx ON reports (created_at) WHERE mailed_at IS NULL;
 

@@ -35,12 +35,14 @@ components:
         - title
         - sport
         - startedAt
+        - localStartedAt
         - timeZone
         - localDate
         - isClipped
         - distanceM
         - movingTimeS
         - avgPaceSPerKm
+        - isPlausible
         - polylines
         - bestEfforts
       properties:
@@ -49,12 +51,14 @@ components:
         title: { $ref: '#/components/schemas/SessionTitle' }
         sport: { $ref: '#/components/schemas/Sport' }
         startedAt: { type: string, format: date-time }
+        localStartedAt: { type: string, description: As in `Session`. }
         timeZone: { type: string }
         localDate: { type: string, format: date }
         isClipped: { $ref: '#/components/schemas/IsClipped' }
         distanceM: { type: number, format: double }
         movingTimeS: { type: number, format: double }
         avgPaceSPerKm: { type: number, format: double, nullable: true }
+        isPlausible: { type: boolean }
         polylines:
           type: array
           description: The visible lines. Empty when the whole track is hidden.

@@ -35,6 +35,7 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 
 	steps := []func(context.Context) error{
 		s.seedAthletes,
+		s.seedZones,
 		s.seedSessions,
 	}
 	for _, step := range steps {

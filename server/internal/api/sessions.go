@@ -5,13 +5,17 @@ import (
 	"time"
 
 	"paceflock/server/internal/api/oapi"
+	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/cursor"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/session"
 	"paceflock/server/internal/track"
 )
 
-const monthLayout = "2006-01"
+const (
+	monthLayout     = "2006-01"
+	localTimeLayout = "2006-01-02T15:04:05"
+)
 
 func (s *server) StartSessionUpload(c context.Context, request oapi.StartSessionUploadRequestObject) (oapi.StartSessionUploadResponseObject, error) {
 	ctx, user := unwrapContext(c)
@@ -64,6 +68,9 @@ func (s *server) ListSessions(c context.Context, request oapi.ListSessionsReques
 func (s *server) GetSession(c context.Context, request oapi.GetSessionRequestObject) (oapi.GetSessionResponseObject, error) {
 	ctx, user := unwrapContext(c)
 	summary, err := s.Sessions.Get(ctx, user.ID, request.ID)
+	if apperror.HasKind(err, apperror.KindNotFound) {
+		return s.getSessionAsViewer(ctx, user.ID, request.ID)
+	}
 	if err != nil {
 		return nil, err
 	}
@@ -73,6 +80,9 @@ func (s *server) GetSession(c context.Context, request oapi.GetSessionRequestObj
 func (s *server) GetSessionTrack(c context.Context, request oapi.GetSessionTrackRequestObject) (oapi.GetSessionTrackResponseObject, error) {
 	ctx, user := unwrapContext(c)
 	points, err := s.Sessions.GetCompactTrack(ctx, user.ID, request.ID)
+	if apperror.HasKind(err, apperror.KindNotFound) {
+		return s.getTrackAsViewer(ctx, user.ID, request.ID)
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -3,9 +3,11 @@ package app
 import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
+	"paceflock/server/internal/athlete"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/privacy"
+	"paceflock/server/internal/report"
 	"paceflock/server/internal/session"
 )
 
@@ -29,5 +31,7 @@ func (a *App) buildServices() api.Services {
 	s.Privacy = privacy.NewService(a.DB)
 	s.Accounts.OnProfileUpdate(s.Privacy.HandleProfileUpdate)
 	s.Sessions.AddHook(privacy.HandleSessionChange)
+	s.Athletes = athlete.NewService(a.DB)
+	s.Reports = report.NewService(a.DB, a.Limiter, a.Jobs, a.Mailer, a.Config.OperatorEmail)
 	return s
 }

@@ -4,6 +4,7 @@ package config
 import (
 	"fmt"
 	"log/slog"
+	"net/mail"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -26,6 +27,7 @@ type Config struct {
 	LogLevel               slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 	SMTPURL                string     `env:"SMTP_URL"`
 	MailFrom               string     `env:"MAIL_FROM"`
+	OperatorEmail          string     `env:"OPERATOR_EMAIL"`
 
 	// The remaining settings have no variable. Only tests and the dev entry point change them.
 
@@ -52,6 +54,9 @@ func Load(environment map[string]string) (Config, error) {
 func (c Config) validate() error {
 	if len(c.JWTSecret) < minJWTSecretBytes {
 		return fmt.Errorf("JWT_SECRET must have at least %d bytes, got %d", minJWTSecretBytes, len(c.JWTSecret))
+	}
+	if _, err := mail.ParseAddress(c.OperatorEmail); err != nil && c.OperatorEmail != "" {
+		return fmt.Errorf("OPERATOR_EMAIL must be an email address, got %q", c.OperatorEmail)
 	}
 	if c.DatabaseMaxConnections < 2 {
 		return fmt.Errorf("DATABASE_MAX_CONNECTIONS must be at least 2, got %d", c.DatabaseMaxConnections)

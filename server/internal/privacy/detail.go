@@ -18,14 +18,13 @@ import (
 // ElevGainM describe the visible part only.
 type SessionDetail struct {
 	SessionView
-	Owner       model.UserSummary
-	Visibility  model.SessionVisibility
-	Source      model.SessionSource
-	IsPlausible bool
-	EndedAt     time.Time
-	ElevGainM   float64
-	Points      track.Track
-	Segments    []track.SegmentTrack
+	Owner      model.UserSummary
+	Visibility model.SessionVisibility
+	Source     model.SessionSource
+	EndedAt    time.Time
+	ElevGainM  float64
+	Points     track.Track
+	Segments   []track.SegmentTrack
 }
 
 // GetSessionDetail returns what other users see of a session, also when the viewer owns it, or a
@@ -54,7 +53,6 @@ func (s *Service) GetSessionDetail(ctx context.Context, viewerID, id uuid.UUID) 
 		Owner:       owner.Summary(),
 		Visibility:  stored.Visibility,
 		Source:      stored.Source,
-		IsPlausible: stored.IsPlausible,
 		EndedAt:     stored.EndedAt,
 	}
 	if detail.IsClipped {

@@ -45,7 +45,7 @@ func getSharedSession(viewer *apitest.Client, id uuid.UUID) oapi.SharedSessionDe
 
 func listSessionPaths(id uuid.UUID) []string {
 	path := sessiontest.GetPath(id)
-	return []string{path + "/shared"}
+	return []string{path, path + "/track", path + "/shared"}
 }
 
 func getBlockPath(user *apitest.Client) string {

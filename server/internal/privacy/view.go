@@ -30,13 +30,16 @@ type SessionView struct {
 	Title     string
 	Sport     track.Mode
 	StartedAt time.Time
-	TimeZone  string
-	LocalDate time.Time
+	// LocalStartedAt is StartedAt in TimeZone.
+	LocalStartedAt time.Time
+	TimeZone       string
+	LocalDate      time.Time
 	// IsClipped is true when part of the track is hidden, and the totals are therefore rounded.
 	IsClipped     bool
 	DistanceM     float64
 	MovingTimeS   float64
 	AvgPaceSPerKm *float64
+	IsPlausible   bool
 	Polylines     []string
 	// NewBests holds the efforts that were personal bests on their day, without PreviousTimeS.
 	NewBests []session.ComparedEffort
@@ -53,7 +56,7 @@ func BuildViews(db *gorm.DB, sessions []model.Session) ([]SessionView, error) {
 	if err != nil {
 		return nil, err
 	}
-	efforts, err := loadNewBests(db, ids)
+	efforts, err := session.CompareEfforts(db, ids)
 	if err != nil {
 		return nil, err
 	}
@@ -81,18 +84,24 @@ func loadHiddenCircles(db *gorm.DB, userIDs ...uuid.UUID) (map[uuid.UUID]*model.
 }
 
 func buildView(stored model.Session, circle *model.Circle) (SessionView, error) {
+	location, err := time.LoadLocation(stored.TimeZone)
+	if err != nil {
+		return SessionView{}, fmt.Errorf("session %s: %w", stored.ID, err)
+	}
 	view := SessionView{
-		ID:            stored.ID,
-		UserID:        stored.UserID,
-		Title:         stored.Title,
-		Sport:         stored.Sport,
-		StartedAt:     stored.StartedAt,
-		TimeZone:      stored.TimeZone,
-		LocalDate:     stored.LocalDate,
-		DistanceM:     stored.DistanceM,
-		MovingTimeS:   stored.MovingTimeS,
-		AvgPaceSPerKm: stored.AvgPaceSPerKm,
-		Polylines:     stored.Polylines,
+		ID:             stored.ID,
+		UserID:         stored.UserID,
+		Title:          stored.Title,
+		Sport:          stored.Sport,
+		StartedAt:      stored.StartedAt,
+		LocalStartedAt: stored.StartedAt.In(location),
+		TimeZone:       stored.TimeZone,
+		LocalDate:      stored.LocalDate,
+		DistanceM:      stored.DistanceM,
+		MovingTimeS:    stored.MovingTimeS,
+		AvgPaceSPerKm:  stored.AvgPaceSPerKm,
+		IsPlausible:    stored.IsPlausible,
+		Polylines:      stored.Polylines,
 	}
 	if circle == nil {
 		return view, nil
@@ -110,7 +119,7 @@ func buildView(stored model.Session, circle *model.Circle) (SessionView, error) 
 }
 
 func (v *SessionView) roundValues() {
-	v.StartedAt = v.StartedAt.Truncate(startTimeStep)
+	v.StartedAt, v.LocalStartedAt = v.StartedAt.Truncate(startTimeStep), v.LocalStartedAt.Truncate(startTimeStep)
 	v.DistanceM = math.Round(v.DistanceM/distanceStepM) * distanceStepM
 	if v.DistanceM == 0 || v.AvgPaceSPerKm == nil {
 		v.MovingTimeS, v.AvgPaceSPerKm = 0, nil
@@ -139,18 +148,4 @@ func (v *SessionView) impliesDistance(key track.DistanceKey) bool {
 	return slices.ContainsFunc(track.ListStandardDistances(), func(standard track.StandardDistance) bool {
 		return standard.Key == key && standard.DistanceM <= v.DistanceM-distanceStepM/2
 	})
-}
-
-func loadNewBests(db *gorm.DB, sessionIDs []uuid.UUID) ([]session.ComparedEffort, error) {
-	var efforts []session.ComparedEffort
-	err := db.Raw(`
-		SELECT * FROM best_efforts effort WHERE session_id IN ? AND NOT EXISTS (
-			SELECT FROM best_efforts other
-			WHERE (other.user_id, other.sport, other.distance_key) = (effort.user_id, effort.sport, effort.distance_key)
-				AND other.achieved_at < effort.achieved_at AND other.time_s <= effort.time_s
-		) ORDER BY sport DESC, time_s`, sessionIDs).Scan(&efforts).Error
-	if err != nil {
-		return nil, fmt.Errorf("load new bests: %w", err)
-	}
-	return efforts, nil
 }

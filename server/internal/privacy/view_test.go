@@ -54,6 +54,7 @@ func TestClippedSessionHasRoundedTotalsAndTimes(t *testing.T) {
 	assert.InDelta(t, 300, shared.AvgPaceSPerKm.MustGet(), 0)
 	assert.InDelta(t, 2400, shared.MovingTimeS, 0)
 	assert.Equal(t, "07:00:00", shared.StartedAt.Format(time.TimeOnly))
+	assert.Equal(t, "2026-06-09T07:00:00", shared.LocalStartedAt)
 	assert.Equal(t, "07:40:00", shared.EndedAt.Format(time.TimeOnly))
 }
 

@@ -68,7 +68,7 @@ func SetZone(tb testing.TB, server *apitest.Server, owner *apitest.Client, zone 
 func RequireNothingInside(tb testing.TB, circle model.Circle, document []byte) {
 	tb.Helper()
 	for _, geometry := range findGeometries(tb, document) {
-		require.GreaterOrEqual(tb, MeasureClearanceM(circle, geometry.line), 0.0,
+		require.GreaterOrEqual(tb, measureClearanceM(circle, geometry.line), 0.0,
 			"%s is inside the circle in %.1000s", geometry.path, document)
 	}
 }
@@ -81,9 +81,9 @@ func RequireClipped(tb testing.TB, circle model.Circle, document []byte) {
 	RequireNothingInside(tb, circle, document)
 }
 
-// MeasureClearanceM returns the distance from the edge of circle to line, which is negative when
+// measureClearanceM returns the distance from the edge of circle to line, which is negative when
 // line enters it. It samples every meter, so that it shares no geometry code with package privacy.
-func MeasureClearanceM(circle model.Circle, line orb.LineString) float64 {
+func measureClearanceM(circle model.Circle, line orb.LineString) float64 {
 	center := orb.Point{circle.Lng, circle.Lat}
 	minDistanceM := math.Inf(1)
 	for index, to := range line {
