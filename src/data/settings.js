@@ -6,6 +6,7 @@ import { getStorageKey } from './storageKeys';
 const DEFAULT_SETTINGS = {
   isAutoPauseEnabled: true,
   isBackgroundLocationExplained: false,
+  isZoneDeclined: false,
   lastMode: 'run',
 };
 

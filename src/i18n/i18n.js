@@ -9,8 +9,10 @@ import feed from './en/feed.json';
 import history from './en/history.json';
 import location from './en/location.json';
 import notifications from './en/notifications.json';
+import privacy from './en/privacy.json';
 import profile from './en/profile.json';
 import record from './en/record.json';
+import safety from './en/safety.json';
 import sessions from './en/sessions.json';
 import summary from './en/summary.json';
 import units from './en/units.json';
@@ -27,8 +29,10 @@ const en = {
   history,
   location,
   notifications,
+  privacy,
   profile,
   record,
+  safety,
   sessions,
   summary,
   units,

@@ -1,0 +1,56 @@
+import UserRoundX from 'lucide-react-native/icons/user-round-x';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Row } from '../../components/Row';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton } from '../../components/Skeleton';
+import { useAthlete } from '../../data/hooks/privacy';
+import { radii, spacing } from '../../theme/metrics';
+import { useSafetyMenu } from '../Safety/useSafetyMenu';
+import { AthleteContent } from './AthleteContent';
+
+function AthleteSkeleton() {
+  return (
+    <>
+      <Row gap={spacing.md}>
+        <Skeleton height={64} width={64} radius={radii.full} />
+        <Skeleton height={28} width="55%" />
+      </Row>
+      <Skeleton height={98} radius={radii.sheet} style={{ marginVertical: spacing.sm }} />
+      <Skeleton height={82} count={4} />
+    </>
+  );
+}
+
+export function AthleteScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useAthlete(route.params.userId);
+  const athlete = query.data;
+  const safetyMenu = useSafetyMenu(athlete?.user);
+
+  return (
+    <Screen>
+      <ScreenHeader>{safetyMenu.button}</ScreenHeader>
+      {athlete ? (
+        <AthleteContent key={athlete.user.id} athlete={athlete} onRefresh={query.refetch} />
+      ) : (
+        <ScrollContent>
+          <QueryView query={query} skeleton={<AthleteSkeleton />}>
+            {() => (
+              <EmptyState
+                icon={UserRoundX}
+                title={t('privacy.athlete.missingTitle')}
+                message={t('privacy.athlete.missingMessage')}
+                action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
+              />
+            )}
+          </QueryView>
+        </ScrollContent>
+      )}
+      {safetyMenu.sheets}
+    </Screen>
+  );
+}

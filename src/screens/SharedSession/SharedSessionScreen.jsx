@@ -1,0 +1,46 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SessionSkeleton } from '../../components/session/SessionSkeleton';
+import { useSharedSession } from '../../data/hooks/privacy';
+import { useSafetyMenu } from '../Safety/useSafetyMenu';
+import { SharedSessionContent } from './SharedSessionContent';
+
+export function SharedSessionScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const query = useSharedSession(route.params.sessionId);
+  const safetyMenu = useSafetyMenu(query.data?.owner, 'overlay');
+
+  return (
+    <Screen tone="dark" isFullBleed={Boolean(query.data)}>
+      {query.data ? (
+        <SharedSessionContent
+          {...query.data}
+          actions={safetyMenu.button}
+          onRefresh={query.refetch}
+        />
+      ) : (
+        <>
+          <ScreenHeader />
+          <ScrollContent>
+            <QueryView query={query} skeleton={<SessionSkeleton />}>
+              {() => (
+                <EmptyState
+                  icon={EyeOff}
+                  title={t('privacy.session.missingTitle')}
+                  message={t('privacy.session.missingMessage')}
+                  action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
+                />
+              )}
+            </QueryView>
+          </ScrollContent>
+        </>
+      )}
+      {safetyMenu.sheets}
+    </Screen>
+  );
+}
