@@ -3,7 +3,13 @@ import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { SCREEN_SIZES } from './dev/preview/frame/screenSizes';
 
-const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
+// The headless shell comes first because it starts no renderers for the browser's own UI.
+const CHROMIUM_COMMANDS = [
+  'chromium-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
