@@ -199,6 +199,281 @@ paths:
           description: The user is not blocked.
         default:
           $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/membership:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: joinPublicCrew
+      summary: Join a public crew
+      description: Idempotent. 403 `banned_from_crew`, and 409 `crew_full` or
+        `crew_limit_reached`.
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    patch:
+      operationId: updateMembership
+      summary: Choose whether the crew receives the user's live position (members)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - sharesPosition
+              properties:
+                sharesPosition:
+                  type: boolean
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    delete:
+      operationId: leaveCrew
+      summary: Leave a crew (members)
+      description: 409 `owner_cannot_leave` until the owner transfers ownership.
+      responses:
+        "204":
+          description: The user has left.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/members:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listCrewMembers
+      summary: List the members, in the order of joining (members)
+      parameters:
+        - $ref: "#/components/parameters/CrewSearch"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of members.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CrewMemberPage"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/members/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+      - $ref: "#/components/parameters/MemberId"
+    delete:
+      operationId: removeCrewMember
+      summary: Remove a member and ban them from joining again (owner)
+      responses:
+        "204":
+          description: The member is removed.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/owner:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    put:
+      operationId: transferCrew
+      summary: Make another member the owner (owner)
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required:
+                - userId
+              properties:
+                userId:
+                  type: string
+                  format: uuid
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/bans:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: listCrewBans
+      summary: List the removed members, latest first (owner)
+      parameters:
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of bans.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CrewBanPage"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/bans/{userId}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+      - $ref: "#/components/parameters/MemberId"
+    delete:
+      operationId: deleteCrewBan
+      summary: Let a removed member join again (owner)
+      responses:
+        "204":
+          description: The user is not banned.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews:
+    get:
+      operationId: listOwnCrews
+      summary: List all of the user's crews, in the order of joining
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewPageResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    post:
+      operationId: createCrew
+      summary: Create a crew that the user owns
+      description: 409 `crew_limit_reached` when the user is in 50 crews.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CrewInput"
+      responses:
+        "201":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /public-crews:
+    get:
+      operationId: searchPublicCrews
+      summary: List the public crews that the user can join, largest first
+      parameters:
+        - $ref: "#/components/parameters/CrewSearch"
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewPageResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/preview:
+    post:
+      operationId: previewInvite
+      summary: Get the crew of an invite code without joining it
+      description: 404 `invite_not_found` for an unknown code. Rate limited.
+      requestBody:
+        $ref: "#/components/requestBodies/InviteBody"
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/join:
+    post:
+      operationId: joinCrewByInvite
+      summary: Join the crew of an invite code
+      description: >
+        Idempotent and rate limited. 404 `invite_not_found`, 403
+        `banned_from_crew`, and 409
+
+        `crew_full` (1,000 members) or `crew_limit_reached`.
+      requestBody:
+        $ref: "#/components/requestBodies/InviteBody"
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}:
+    description: >
+      A private crew and every path beneath it are 404 to a non-member.
+      Otherwise an operation
+
+      for members is 403 `not_crew_member`, and one for the owner is 403
+      `not_crew_owner`.
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getCrew
+      summary: Get a crew
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    patch:
+      operationId: updateCrew
+      summary: Change a crew (owner)
+      description: Making a crew public turns `sharesPosition` off for every member.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/CrewUpdate"
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    delete:
+      operationId: deleteCrew
+      summary: Delete a crew (owner)
+      responses:
+        "204":
+          description: The crew is deleted.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/invite-code:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    post:
+      operationId: rotateInviteCode
+      summary: Replace the invite code, so that earlier invites stop working (owner)
+      responses:
+        "200":
+          $ref: "#/components/responses/CrewResponse"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /crews/{id}/comparison:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: compareCrewMembers
+      summary: Compare the members over one week (members)
+      description: >
+        Private and implausible sessions are left out. A session with a hidden
+        part counts with
+
+        the rounded distance that other users see.
+      parameters:
+        - name: weekStart
+          in: query
+          required: true
+          description: A Monday. Each session belongs to the week of its own local date.
+          schema:
+            type: string
+            format: date
+        - name: sport
+          in: query
+          schema:
+            $ref: "#/components/schemas/Sport"
+      responses:
+        "200":
+          description: Every member, longest distance first.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CrewComparison"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /healthz:
     get:
       operationId: getHealth
@@ -370,6 +645,19 @@ paths:
       responses:
         "204":
           description: The token is registered.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /presence:
+    get:
+      operationId: listPresence
+      summary: List the crewmates who are recording now
+      responses:
+        "200":
+          description: One item for each active crewmate and crew in common.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PresenceList"
         default:
           $ref: "#/components/responses/ErrorResponse"
   /reports:
@@ -664,6 +952,20 @@ components:
         minimum: 1
         maximum: 100
         default: 20
+    MemberId:
+      name: userId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    CrewSearch:
+      name: search
+      in: query
+      description: Words that each item must contain, in any order and case.
+      schema:
+        type: string
+        maxLength: 100
   responses:
     ErrorResponse:
       description: The request failed. A 429 response has a `Retry-After` header.
@@ -671,6 +973,18 @@ components:
         application/json:
           schema:
             $ref: "#/components/schemas/Error"
+    CrewResponse:
+      description: The crew.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Crew"
+    CrewPageResponse:
+      description: A page of crews.
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/CrewPage"
   schemas:
     Error:
       type: object
@@ -853,6 +1167,254 @@ components:
         nextCursor:
           type: string
           nullable: true
+    CrewMember:
+      type: object
+      required:
+        - user
+        - isHidden
+        - role
+        - joinedAt
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        isHidden:
+          type: boolean
+          description: >
+            A block hides this member, so `user` has no name or avatar. Only the
+            owner gets the
+
+            row, in order to be able to remove them.
+        role:
+          $ref: "#/components/schemas/CrewRole"
+        joinedAt:
+          type: string
+          format: date-time
+    CrewMemberPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CrewMember"
+        nextCursor:
+          type: string
+          nullable: true
+    CrewBan:
+      type: object
+      required:
+        - user
+        - isHidden
+        - createdAt
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        isHidden:
+          type: boolean
+          description: As in `CrewMember`.
+        createdAt:
+          type: string
+          format: date-time
+    CrewBanPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CrewBan"
+        nextCursor:
+          type: string
+          nullable: true
+    CrewName:
+      type: string
+      minLength: 3
+      maxLength: 40
+      description: Trimmed; one line.
+    CrewDescription:
+      type: string
+      maxLength: 500
+    CrewIcon:
+      type: string
+      enum:
+        - users
+        - sunrise
+        - run
+        - ride
+        - walk
+        - mountain
+        - trees
+        - waves
+        - timer
+        - flame
+        - coffee
+        - moon
+    CrewColor:
+      type: string
+      enum:
+        - cobalt
+        - graphite
+        - forest
+        - ocean
+        - ember
+        - berry
+    CrewRole:
+      type: string
+      enum:
+        - owner
+        - member
+    CrewInput:
+      type: object
+      additionalProperties: false
+      required:
+        - name
+      properties:
+        name:
+          $ref: "#/components/schemas/CrewName"
+        description:
+          $ref: "#/components/schemas/CrewDescription"
+        isPublic:
+          type: boolean
+          description: False when omitted.
+        icon:
+          $ref: "#/components/schemas/CrewIcon"
+        color:
+          $ref: "#/components/schemas/CrewColor"
+    CrewUpdate:
+      type: object
+      description: An omitted property keeps its value.
+      additionalProperties: false
+      properties:
+        name:
+          $ref: "#/components/schemas/CrewName"
+        description:
+          $ref: "#/components/schemas/CrewDescription"
+        isPublic:
+          type: boolean
+        icon:
+          $ref: "#/components/schemas/CrewIcon"
+        color:
+          $ref: "#/components/schemas/CrewColor"
+    Invite:
+      type: object
+      additionalProperties: false
+      required:
+        - inviteCode
+      properties:
+        inviteCode:
+          type: string
+          maxLength: 40
+          description: Case, spaces and hyphens are ignored.
+    Crew:
+      type: object
+      description: Only a member gets `role`, `inviteCode` and `sharesPosition`.
+      required:
+        - id
+        - name
+        - description
+        - isPublic
+        - icon
+        - color
+        - ownerId
+        - memberCount
+        - createdAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        description:
+          type: string
+        isPublic:
+          type: boolean
+        icon:
+          $ref: "#/components/schemas/CrewIcon"
+        color:
+          $ref: "#/components/schemas/CrewColor"
+        ownerId:
+          type: string
+          format: uuid
+        owner:
+          description: Omitted when a block hides the owner.
+          allOf:
+            - $ref: "#/components/schemas/UserSummary"
+        memberCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+        role:
+          $ref: "#/components/schemas/CrewRole"
+        inviteCode:
+          type: string
+        sharesPosition:
+          type: boolean
+    CrewPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Crew"
+        nextCursor:
+          type: string
+          nullable: true
+    CrewWeekTotals:
+      type: object
+      required:
+        - distanceM
+        - sessionCount
+        - bestPaceSPerKm
+      properties:
+        distanceM:
+          type: number
+          format: double
+        sessionCount:
+          type: integer
+        bestPaceSPerKm:
+          type: number
+          format: double
+          nullable: true
+          description: >
+            The fastest session of at least 1 km in `sport` (running by default)
+            that mixes in no
+
+            other mode except walking.
+    CrewComparisonRow:
+      type: object
+      required:
+        - user
+        - rank
+        - totals
+      properties:
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        rank:
+          type: integer
+          nullable: true
+          description: Equal distances share a rank. Null without a session.
+        totals:
+          $ref: "#/components/schemas/CrewWeekTotals"
+    CrewComparison:
+      type: object
+      required:
+        - totals
+        - items
+      properties:
+        totals:
+          $ref: "#/components/schemas/CrewWeekTotals"
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/CrewComparisonRow"
     Health:
       type: object
       required:
@@ -1034,6 +1596,68 @@ components:
           type: string
           minLength: 1
           maxLength: 512
+    LivePosition:
+      type: object
+      required:
+        - lat
+        - lng
+      properties:
+        lat:
+          type: number
+          format: double
+        lng:
+          type: number
+          format: double
+    Presence:
+      type: object
+      description: >
+        What one crew sees of a member who is recording. The socket message
+        `presence.changed`
+
+        has the same properties, or only `crewId`, `userId` and `active` when
+        `active` is false.
+      required:
+        - crewId
+        - userId
+        - active
+        - user
+        - since
+        - mode
+        - isPaused
+        - expiresInS
+      properties:
+        crewId:
+          type: string
+          format: uuid
+        userId:
+          type: string
+          format: uuid
+        active:
+          type: boolean
+        user:
+          $ref: "#/components/schemas/UserSummary"
+        since:
+          type: string
+          format: date-time
+        mode:
+          $ref: "#/components/schemas/Sport"
+        isPaused:
+          type: boolean
+        position:
+          $ref: "#/components/schemas/LivePosition"
+        expiresInS:
+          type: number
+          format: double
+          description: The time left unless another update arrives.
+    PresenceList:
+      type: object
+      required:
+        - items
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Presence"
     ReportSubjectType:
       type: string
       enum:
@@ -1629,3 +2253,10 @@ components:
           type: string
           nullable: true
           description: Relative to the API address.
+  requestBodies:
+    InviteBody:
+      required: true
+      content:
+        application/json:
+          schema:
+            $ref: "#/components/schemas/Invite"

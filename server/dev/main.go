@@ -54,6 +54,7 @@ func run() error {
 	if err := seedEmptyDatabase(ctx, options); err != nil {
 		return err
 	}
+	go replayDemoPresence(ctx, options)
 	return app.Run(ctx, options)
 }
 

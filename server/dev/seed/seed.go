@@ -23,6 +23,7 @@ type seeder struct {
 
 	// athletes begins with Maya Reyes, the main demo account.
 	athletes []*athlete
+	crews    []*demoCrew
 }
 
 // Run seeds the database. clock must be the application's clock, set to the real time.
@@ -36,6 +37,7 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 	steps := []func(context.Context) error{
 		s.seedAthletes,
 		s.seedZones,
+		s.seedCrews,
 		s.seedSessions,
 	}
 	for _, step := range steps {

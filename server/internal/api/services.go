@@ -3,8 +3,10 @@ package api
 import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/athlete"
+	"paceflock/server/internal/crew"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
+	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
 	"paceflock/server/internal/session"
@@ -14,7 +16,9 @@ import (
 type Services struct {
 	Accounts      *account.Service
 	Athletes      *athlete.Service
+	Crews         *crew.Service
 	Media         *media.Service
+	Presence      *presence.Service
 	Notifications *notification.Service
 	Privacy       *privacy.Service
 	Reports       *report.Service

@@ -4,8 +4,10 @@ import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/athlete"
+	"paceflock/server/internal/crew"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
+	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
 	"paceflock/server/internal/session"
@@ -31,6 +33,10 @@ func (a *App) buildServices() api.Services {
 	s.Privacy = privacy.NewService(a.DB)
 	s.Accounts.OnProfileUpdate(s.Privacy.HandleProfileUpdate)
 	s.Sessions.AddHook(privacy.HandleSessionChange)
+	s.Presence = presence.NewService(a.DB, a.Redis, a.Config.RedisPrefix, a.Hub, a.Jobs, a.Clock)
+	s.Accounts.OnProfileUpdate(s.Presence.HandleProfileUpdate)
+	s.Privacy.OnBlockChange(s.Presence.HandleBlockChange)
+	s.Crews = &crew.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Presence: s.Presence}
 	s.Athletes = athlete.NewService(a.DB)
 	s.Reports = report.NewService(a.DB, a.Limiter, a.Jobs, a.Mailer, a.Config.OperatorEmail)
 	return s
