@@ -89,7 +89,7 @@ func (s *seeder) scheduleDays(week map[time.Weekday][]workout, dayCount int, pro
 		}
 		w := pickRandom(s.random, choices)
 		// Older sessions are slower, so that trends and bests show progress.
-		w.paceFactor *= 1 + 0.03*s.random.Float64() - 0.0005*float64(dayOffset)
+		w.paceFactor *= 1 + 0.03*s.random.Float64() - 0.0003*float64(dayOffset)
 		startedAt := s.getLocalTime(dayOffset, w.startHour, s.random.IntN(50))
 		if s.now.Sub(startedAt) > maxWorkoutDuration {
 			schedule = append(schedule, scheduledWorkout{w, startedAt, pickRandom(s.random, visibilities)})

@@ -6,7 +6,6 @@ import (
 	"github.com/fxamacker/cbor/v2"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/track"
@@ -41,16 +40,12 @@ func decodeBatches(rows []model.TrackBatch) (track.Track, error) {
 	return points, nil
 }
 
-func saveBatch(tx *gorm.DB, uploadID uuid.UUID, index int, batch track.Batch) error {
+func encodeBatch(batch track.Batch) ([]byte, error) {
 	encoded, err := cbor.Marshal(batch)
 	if err != nil {
-		return fmt.Errorf("encode batch %d: %w", index, err)
+		return nil, fmt.Errorf("encode batch: %w", err)
 	}
-	row := model.TrackBatch{UploadID: uploadID, Index: index, Points: encoded}
-	if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&row).Error; err != nil {
-		return fmt.Errorf("save batch %d: %w", index, err)
-	}
-	return nil
+	return encoded, nil
 }
 
 func deleteBatches(tx *gorm.DB, uploadID uuid.UUID) error {
@@ -65,8 +60,12 @@ func replaceBatches(tx *gorm.DB, sessionID uuid.UUID, points track.Track) error 
 		return err
 	}
 	for index, batch := range points.SplitBatches() {
-		if err := saveBatch(tx, sessionID, index, batch); err != nil {
+		encoded, err := encodeBatch(batch)
+		if err != nil {
 			return err
+		}
+		if err := tx.Create(&model.TrackBatch{UploadID: sessionID, Index: index, Points: encoded}).Error; err != nil {
+			return fmt.Errorf("create batch %d: %w", index, err)
 		}
 	}
 	return nil

@@ -50,13 +50,26 @@ func (s *Service) SaveBatch(ctx context.Context, userID, id uuid.UUID, index int
 	if err := batch.Validate(); err != nil {
 		return toAppError(err)
 	}
-	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
-		upload, err := lockLiveUpload(tx, userID, id)
-		if err != nil || !upload.IsOpen {
-			return err
-		}
-		return saveBatch(tx, id, index, batch)
-	})
+	encoded, err := encodeBatch(batch)
+	if err != nil {
+		return err
+	}
+
+	// One statement in place of a transaction saves three round trips per batch.
+	// Its row lock waits for a concurrent finish or discard.
+	db := s.db.WithContext(ctx)
+	result := db.Exec(`
+		INSERT INTO track_batches (upload_id, index, points)
+		SELECT id, ?, ? FROM session_uploads WHERE id = ? AND user_id = ? AND is_open FOR SHARE
+		ON CONFLICT (upload_id, index) DO UPDATE SET points = excluded.points`, index, encoded, id, userID)
+	if result.Error != nil {
+		return fmt.Errorf("save batch %d: %w", index, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		// The upload is unknown, discarded or finished, and only the last is no error.
+		_, err = lockLiveUpload(db, userID, id)
+	}
+	return err
 }
 
 func newTooManyBatchesError() error {

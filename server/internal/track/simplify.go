@@ -26,11 +26,17 @@ const (
 // its shape. Lines shorter than the tolerance that this takes are omitted.
 func (t Track) Simplify(maxPointCount int) Track {
 	lines := t.SplitLines()
-	spacingM := t.measurePathM() / maxSimplifierInputCount
+	lineLengthsM := make([]float64, len(lines))
+	totalLengthM := 0.0
+	for index, line := range lines {
+		lineLengthsM[index] = line.measurePathM()
+		totalLengthM += lineLengthsM[index]
+	}
+	spacingM := totalLengthM / maxSimplifierInputCount
 	for toleranceM := max(minToleranceM, spacingM/2); ; toleranceM *= 2 {
 		var simplified Track
-		for _, line := range lines {
-			if line.measurePathM() >= toleranceM {
+		for index, line := range lines {
+			if lineLengthsM[index] >= toleranceM {
 				simplified = append(simplified, simplifyLine(line, spacingM, toleranceM)...)
 			}
 		}
