@@ -122,7 +122,7 @@ test('trimming the suggested drive makes a session ranked', async ({ openApp }) 
 });
 
 test('a title, visibility and trim set offline reach the server', async ({ openApp }) => {
-  const user = await createUser();
+  const user = await createUser({ privacyZone: { lat: 39.8, lng: -105, radiusM: 400 } });
   const device = await openApp({ user });
   const { page, fakes } = device;
   await fakes.network.setOnline(false);
@@ -132,6 +132,7 @@ test('a title, visibility and trim set offline reach the server', async ({ openA
   await getButton(page, 'Save').click();
   await expect(page.getByRole('heading', { name: 'Tunnel tempo' })).toBeVisible();
   await page.getByRole('radio', { name: 'Crew' }).click();
+  await expect(page.getByRole('radio', { name: 'Crew' })).toBeChecked();
   await page.getByRole('button', { name: 'Trim the end' }).click();
   await page.getByRole('button', { name: 'Remove the last' }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

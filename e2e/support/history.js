@@ -17,7 +17,7 @@ export function getSessionRows(page) {
 }
 
 export const UPLOAD_REJECTION = {
-  status: 400,
-  code: 'validation_failed',
-  message: 'timeZone: must be an IANA time zone name',
+  status: 413,
+  code: 'session_too_large',
+  message: 'a session is limited to 200000 points in 400 batches',
 };

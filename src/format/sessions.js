@@ -23,6 +23,11 @@ export function getSessionTitle(session) {
   return i18n.t(`sessions.defaultTitles.${period.name}.${session.sport}`);
 }
 
+/** A distance that a privacy zone has rounded must not look exact. */
+export function getDistanceFractionDigits(session) {
+  return session.isClipped ? 1 : 2;
+}
+
 /** `−0:50`. It subtracts the times as displayed, so that the three figures agree. */
 export function formatImprovement({ timeS, previousTimeS }) {
   const differenceS = Math.round(previousTimeS) - Math.round(timeS);

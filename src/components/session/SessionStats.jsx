@@ -1,3 +1,4 @@
+import { getDistanceFractionDigits } from '../../format/sessions';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { StatRow } from '../StatRow';
 
@@ -8,7 +9,7 @@ export function SessionStats({ session, fontSize }) {
     <StatRow
       fontSize={fontSize}
       stats={[
-        unitFormat.getDistanceStat(session.distanceM),
+        unitFormat.getDistanceStat(session.distanceM, getDistanceFractionDigits(session)),
         unitFormat.getTimeStat(session.movingTimeS),
         unitFormat.getPaceStat(session.avgPaceSPerKm, session.sport),
       ]}

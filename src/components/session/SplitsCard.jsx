@@ -15,13 +15,12 @@ import { Text } from '../Text';
 import { TextButton } from '../TextButton';
 
 const COLLAPSED_ROW_COUNT = 6;
-const MIN_BAR_FRACTION = 0.12;
-// Splits differ by a few percent, which bars proportional to speed would hide.
-const BAR_EXPONENT = 4;
+const EMPHASIS_EXPONENT = 8;
 
+/** Half of a bar is proportional to speed; the other half magnifies differences of a few percent. */
 function getBarFraction(paceSPerKm, fastestPaceSPerKm) {
   const speedRatio = paceSPerKm > 0 ? Math.min(fastestPaceSPerKm / paceSPerKm, 1) : 0;
-  return MIN_BAR_FRACTION + (1 - MIN_BAR_FRACTION) * speedRatio ** BAR_EXPONENT;
+  return (speedRatio + speedRatio ** EMPHASIS_EXPONENT) / 2;
 }
 
 function SplitRow({ split, sport, fastestPaceSPerKm, isFastest }) {
@@ -113,6 +112,6 @@ const styles = StyleSheet.create({
   number: { minWidth: 32 },
   bar: { flex: 1 },
   pace: { minWidth: 50 },
-  gain: { minWidth: 36 },
+  gain: { minWidth: 40 },
   toggle: { alignSelf: 'flex-start', marginVertical: -spacing.md },
 });

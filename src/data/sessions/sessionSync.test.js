@@ -90,6 +90,17 @@ test('drops the local copy of a session that the server has discarded', async ()
   expect(account.localSessions.getSummary('a')).toBeNull();
 });
 
+test('falls back to a fixed offset when the server does not know the time zone', async () => {
+  const account = await createOfflineAccount({ timeZone: 'GMT+05:30' });
+  account.request.mockRejectedValueOnce(
+    new ApiError({ status: 400, code: 'validation_failed', fields: { timeZone: 'unknown' } }),
+  );
+
+  await account.flushQueue();
+
+  expect(account.request.mock.calls[1][0].data.timeZone).toMatch(/^Etc\/GMT[+-]\d+$/);
+});
+
 test('truncates an imported title to the limit of the API', async () => {
   const account = await createOfflineAccount({ title: '🏃'.repeat(150) });
 

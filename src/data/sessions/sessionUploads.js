@@ -9,6 +9,22 @@ function truncateTitle(title) {
   return [...(title ?? '')].slice(0, fieldLimits.SessionFinish.title.maxLength).join('');
 }
 
+/** The zone with the phone's offset at `instant`, to the hour. An Etc zone counts westward. */
+function getFixedOffsetZone(instant) {
+  const hoursWest = Math.round(new Date(instant).getTimezoneOffset() / 60);
+  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
+}
+
+async function startUpload(api, endpoint, { startedAt, timeZone }) {
+  try {
+    await api.put(endpoint, { startedAt, timeZone });
+  } catch (error) {
+    // A phone can report a zone that the server does not know, and no retry would change that.
+    if (!error.fields?.timeZone) throw error;
+    await api.put(endpoint, { startedAt, timeZone: getFixedOffsetZone(startedAt) });
+  }
+}
+
 /** Uploads the session if it is still on the phone, and then deletes the phone's copy. */
 export async function uploadLocalSession(sessionId, { api, localSessions, queryClient }) {
   // One read of the whole track keeps the requests consistent if the user trims meanwhile.
@@ -16,15 +32,14 @@ export async function uploadLocalSession(sessionId, { api, localSessions, queryC
   const summary = localSessions.getSummary(sessionId);
   if (!track || !summary) return;
 
-  const { startedAt, timeZone } = summary;
   const endpoint = `/sessions/${sessionId}`;
   const batches = toBatches(track.points);
-  await api.put(endpoint, { startedAt, timeZone });
+  await startUpload(api, endpoint, summary);
   for (const [index, batch] of batches.entries()) {
     await api.put(`${endpoint}/batches/${index}`, batch);
   }
   const session = await api.post(`${endpoint}/finish`, {
-    endedAt: new Date(Date.parse(startedAt) + track.elapsedTimeS * 1000).toISOString(),
+    endedAt: new Date(Date.parse(summary.startedAt) + track.elapsedTimeS * 1000).toISOString(),
     batchCount: batches.length,
     segments: track.segments.map(({ movingTimeS, ...segment }) => segment),
     title: truncateTitle(summary.title),

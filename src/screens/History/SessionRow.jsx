@@ -11,7 +11,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { formatDay, formatTime } from '../../format/dates';
 import { formatDuration, formatNumber, formatOrdinal } from '../../format/numbers';
-import { getLocalStart, getSessionTitle } from '../../format/sessions';
+import { getDistanceFractionDigits, getLocalStart, getSessionTitle } from '../../format/sessions';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { radii } from '../../theme/metrics';
@@ -38,7 +38,7 @@ function SessionStatus({ session }) {
   );
 }
 
-export function SessionRow({ session }) {
+export function SessionRow({ session, routeName = 'SessionSummary' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unitFormat = useUnitFormat();
@@ -46,7 +46,7 @@ export function SessionRow({ session }) {
 
   return (
     <Card
-      onPress={() => navigation.navigate('SessionSummary', { sessionId: session.id })}
+      onPress={() => navigation.navigate(routeName, { sessionId: session.id })}
       style={styles.card}
     >
       <TrackThumbnail polylines={session.polylines} sport={session.sport} />
@@ -65,7 +65,10 @@ export function SessionRow({ session }) {
         </Text>
         <Text variant="label">
           {joinDetails(
-            unitFormat.formatDistanceWithUnit(session.distanceM),
+            unitFormat.formatDistanceWithUnit(
+              session.distanceM,
+              getDistanceFractionDigits(session),
+            ),
             formatDuration(session.movingTimeS),
             unitFormat.formatPaceWithUnit(session.avgPaceSPerKm, session.sport),
           )}
@@ -84,6 +87,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
   },
   texts: { flex: 1, gap: 1 },
-  titleRow: { minHeight: 24 },
-  title: { flex: 1 },
+  titleRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: 24, rowGap: 2 },
+  // On a narrow phone the status wraps before the title becomes unreadable.
+  title: { flexGrow: 1, flexBasis: 120 },
 });

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { HighlightTile } from '../../components/session/HighlightTile';
-import { formatNumber, formatOrdinal } from '../../format/numbers';
+import { formatNumber, formatOrdinal, MISSING_VALUE } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { spacing } from '../../theme/metrics';
 
-function RankTile({ rank: { position, sessionCount }, sport }) {
+function RankTile({ rank, sport }) {
   const { t } = useTranslation();
+  if (!rank) return <HighlightTile value={MISSING_VALUE} caption={t('summary.rank.none')} />;
+  const { position, sessionCount } = rank;
   return (
     <HighlightTile
       value={formatOrdinal(position)}
@@ -23,7 +25,7 @@ export function Highlights({ session }) {
   const unitFormat = useUnitFormat();
   return (
     <View style={styles.tiles}>
-      {session.rank && <RankTile rank={session.rank} sport={session.sport} />}
+      <RankTile rank={session.rank} sport={session.sport} />
       <HighlightTile
         value={unitFormat.formatElevationWithUnit(session.elevGainM)}
         caption={t('summary.elevationGain')}

@@ -1,36 +1,33 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
+import { SessionSkeleton } from '../../components/session/SessionSkeleton';
 import { useRetainedValue } from '../../components/useRetainedValue';
+import { useAccount } from '../../data/accountContext';
 import { useSession } from '../../data/hooks/sessions';
-import { radii } from '../../theme/metrics';
 import { SummaryContent } from './SummaryContent';
-
-function SummarySkeleton() {
-  return (
-    <>
-      <Skeleton height={210} radius={radii.card} />
-      <Skeleton height={16} width="55%" />
-      <Skeleton height={36} width="80%" />
-      <Skeleton height={58} />
-      <Skeleton height={86} radius={radii.card} count={3} />
-    </>
-  );
-}
 
 export function SessionSummaryScreen({ navigation, route }) {
   const { t } = useTranslation();
-  const query = useSession(route.params.sessionId);
+  const { userId } = useAccount();
+  const { sessionId } = route.params;
+  const query = useSession(sessionId);
   const [isDiscarding, setIsDiscarding] = useState(false);
   // A session discarded here stays drawn while the sheet and the screen slide away.
   const session = useRetainedValue(query.data, isDiscarding && !query.data);
+  const isOwnedByOther = Boolean(session?.userId) && session.userId !== userId;
 
+  // A deep link does not say whose session it is.
+  useEffect(() => {
+    if (isOwnedByOther) navigation.replace('SharedSession', { sessionId });
+  }, [isOwnedByOther, navigation, sessionId]);
+
+  if (isOwnedByOther) return <Screen tone="dark" />;
   if (session) {
     return (
       <SummaryContent
@@ -44,7 +41,7 @@ export function SessionSummaryScreen({ navigation, route }) {
     <Screen tone="dark">
       <ScreenHeader />
       <ScrollContent>
-        <QueryView query={query} skeleton={<SummarySkeleton />}>
+        <QueryView query={query} skeleton={<SessionSkeleton />}>
           {() => (
             <EmptyState
               icon={Trash}

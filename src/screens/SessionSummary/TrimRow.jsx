@@ -28,15 +28,15 @@ function TrimPreview({ session, trimmedTrack }) {
   );
   return (
     <>
+      <SessionStats
+        session={{ ...trimmedTrack, avgPaceSPerKm: getAveragePaceSPerKm(trimmedTrack) }}
+        fontSize={24}
+      />
       <SessionMapInset
         session={session}
         track={trimmedTrack}
         backgroundLines={untrimmedLines}
         position={trimmedTrack.points.at(-1)}
-      />
-      <SessionStats
-        session={{ ...trimmedTrack, avgPaceSPerKm: getAveragePaceSPerKm(trimmedTrack) }}
-        fontSize={24}
       />
     </>
   );
@@ -86,8 +86,10 @@ export function TrimRow({ session, track, isOpen, onOpenChange }) {
         <ValueSlider
           label={t('summary.trim.slider')}
           value={endIndex}
-          valueText={formatDuration((track.points[lastIndex].t - endMs) / 1000)}
-          unit={t('summary.trim.removed')}
+          valueText={formatDuration(endMs / 1000)}
+          unit={t('summary.trim.total', {
+            duration: formatDuration(track.points[lastIndex].t / 1000),
+          })}
           minimum={1}
           maximum={lastIndex}
           step={1}
