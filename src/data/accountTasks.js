@@ -1,3 +1,6 @@
+import { startCrewSync } from './crews/crewSync';
+import { startPresenceSync } from './crews/presenceCache';
+import { startPresenceSender } from './crews/presenceSender';
 import { startEventSync } from './events';
 import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
 import { startProfileSync } from './profile';
@@ -13,8 +16,11 @@ function startRefetchOnReconnect({ realtime, queryClient }) {
  * account and returns the function that stops it.
  */
 export const accountTasks = [
+  startCrewSync,
   startEventSync,
   startInboxSync,
+  startPresenceSender,
+  startPresenceSync,
   startProfileSync,
   startPushDisplay,
   startPushRegistration,

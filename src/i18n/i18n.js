@@ -3,6 +3,7 @@ import { initReactI18next } from 'react-i18next';
 import auth from './en/auth.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
+import crews from './en/crews.json';
 import errors from './en/errors.json';
 import events from './en/events.json';
 import feed from './en/feed.json';
@@ -23,6 +24,7 @@ const en = {
   auth,
   bests,
   common,
+  crews,
   errors,
   events,
   feed,

@@ -1,6 +1,13 @@
 import { AthleteScreen } from '../screens/Athlete/AthleteScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
+import { CrewComparisonScreen } from '../screens/CrewComparison/CrewComparisonScreen';
+import { CrewDetailScreen } from '../screens/CrewDetail/CrewDetailScreen';
+import { CrewEditorScreen } from '../screens/CrewEditor/CrewEditorScreen';
+import { CrewMapScreen } from '../screens/CrewMap/CrewMapScreen';
+import { CrewBansScreen } from '../screens/CrewMembers/CrewBansScreen';
+import { CrewMembersScreen } from '../screens/CrewMembers/CrewMembersScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { JoinCrewScreen } from '../screens/JoinCrew/JoinCrewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
 import { PrivacyZoneScreen } from '../screens/PrivacyZone/PrivacyZoneScreen';
@@ -16,7 +23,14 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
 export const stackScreens = {
   Athlete: { component: AthleteScreen },
   BlockedUsers: { component: BlockedUsersScreen },
+  CrewBans: { component: CrewBansScreen },
+  CrewComparison: { component: CrewComparisonScreen },
+  CrewDetail: { component: CrewDetailScreen, path: 'crews/:crewId' },
+  CrewEditor: { component: CrewEditorScreen, isModal: true },
+  CrewMap: { component: CrewMapScreen },
+  CrewMembers: { component: CrewMembersScreen },
   EditProfile: { component: EditProfileScreen, isModal: true },
+  JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
   PersonalBests: { component: PersonalBestsScreen },
   PrivacyZone: { component: PrivacyZoneScreen },

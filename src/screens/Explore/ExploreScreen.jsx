@@ -1,6 +1,7 @@
 import { PaneScreen } from '../../components/PaneScreen';
+import { CrewsPane } from '../Crews/CrewsPane';
 
-const PANES = {};
+const PANES = { crews: CrewsPane };
 
 export function ExploreScreen() {
   return <PaneScreen panes={PANES} />;

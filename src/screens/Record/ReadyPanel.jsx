@@ -7,6 +7,7 @@ import { SportPicker } from '../../components/SportPicker';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useIsOnline } from '../../components/useIsOnline';
 import { useSetting } from '../../data/hooks/settings';
+import { LiveSharingNote } from '../Crews/LiveSharingNote';
 import { BackgroundLocationNotice } from './BackgroundLocationNotice';
 import { FooterNote } from './FooterNote';
 import { RecordPanel } from './RecordPanel';
@@ -23,7 +24,11 @@ export function ReadyPanel({ mode, details, permission }) {
       footer={
         <>
           <StartButton mode={mode} details={details} permission={permission} />
-          {!isOnline && <FooterNote icon={CloudOff} message={t('record.offlineNote')} />}
+          {isOnline ? (
+            <LiveSharingNote />
+          ) : (
+            <FooterNote icon={CloudOff} message={t('record.offlineNote')} />
+          )}
         </>
       }
     >

@@ -1,0 +1,24 @@
+import { ListRow } from '../../components/ListRow';
+import { Row } from '../../components/Row';
+import { spacing } from '../../theme/metrics';
+import { createStylesHook } from '../../theme/tone';
+
+/** A `ListRow` with a button beside it. A screen reader cannot reach a button inside another. */
+export function ActionRow({ children, ...rowProps }) {
+  const styles = useStyles();
+  return (
+    <Row gap={spacing.md} style={styles.container}>
+      <ListRow
+        hasChevron={!children && Boolean(rowProps.onPress)}
+        style={styles.row}
+        {...rowProps}
+      />
+      {children}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook((palette) => ({
+  container: { borderBottomWidth: 1, borderColor: palette.border },
+  row: { flex: 1, paddingVertical: 10 },
+}));

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../components/Card';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import { getCrewAppearance } from './CrewEmblem';
+import { formatCrewAccess, formatMemberCount } from './crewText';
+
+/** A crew in its own colors. `tag` (`Tag` props) replaces the note on who can join. */
+export function CrewCard({ crew, tag, style, ...cardProps }) {
+  const { Icon, gradient } = getCrewAppearance(crew);
+  return (
+    <Card tone="dark" gradient={gradient} style={[styles.card, style]} {...cardProps}>
+      <View>
+        <Icon size={28} color={colors.white} />
+      </View>
+      <View>
+        <Text variant="section" numberOfLines={3} style={styles.name}>
+          {crew.name}
+        </Text>
+        <Text variant="caption">{formatMemberCount(crew)}</Text>
+        <Tag title={formatCrewAccess(crew)} {...tag} style={styles.tag} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { justifyContent: 'space-between', paddingRight: spacing.sm },
+  name: { lineHeight: 23, marginBottom: 2 },
+  tag: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.sm },
+});

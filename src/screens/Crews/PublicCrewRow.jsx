@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { useCrewActions } from '../../data/hooks/crews';
+import { joinDetails } from '../../format/text';
+import { ActionRow } from './ActionRow';
+import { CrewEmblem } from './CrewEmblem';
+import { formatMemberCount } from './crewText';
+import { useJoinCrew } from './useJoinCrew';
+
+const SHORT_FIRST_SENTENCE = /^(.{1,40}?)(?:[.!?]+\s|[.!?]*$|\n)/;
+
+export function PublicCrewRow({ crew }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const joining = useJoinCrew(useCrewActions(crew.id).joinCrew);
+  const tagline = crew.description.match(SHORT_FIRST_SENTENCE)?.[1];
+  return (
+    <ActionRow
+      leading={<CrewEmblem crew={crew} />}
+      title={crew.name}
+      subtitle={joinDetails(formatMemberCount(crew), tagline)}
+      onPress={() => navigation.navigate('CrewDetail', { crewId: crew.id })}
+    >
+      <Button
+        size="small"
+        variant="contrast"
+        title={t('crews.join')}
+        label={t('crews.joinNamed', { name: crew.name })}
+        isLoading={joining.isPending}
+        onPress={() => joining.mutate()}
+      />
+    </ActionRow>
+  );
+}
