@@ -32,8 +32,11 @@ linters:
     exhaustive:
       default-signifies-exhaustive: true
     testifylint:
-      # Stored distances and times are compared exactly on purpose.
-      disable: [float-compare]
+      disable:
+        # Stored distances and times are compared exactly on purpose.
+        - float-compare
+        # A loop over cases should report every failing case.
+        - require-error
   exclusions:
     presets: [std-error-handling]
     rules:

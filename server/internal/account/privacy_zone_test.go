@@ -40,7 +40,9 @@ func TestHiddenCircleContainsLatestZone(t *testing.T) {
 }
 
 func TestHiddenCircleDiffersBetweenUsersWithOneZone(t *testing.T) {
-	assert.NotEqual(t, newUserWithZone(homeZone).HiddenCircle(), newUserWithZone(homeZone).HiddenCircle())
+	ana, ben := newUserWithZone(homeZone), newUserWithZone(homeZone)
+
+	assert.NotEqual(t, ana.HiddenCircle(), ben.HiddenCircle())
 }
 
 func TestSavingSameZoneKeepsHiddenCircle(t *testing.T) {

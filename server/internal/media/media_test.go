@@ -125,9 +125,10 @@ func TestUploadNamesPixelLimit(t *testing.T) {
 	t.Parallel()
 	ana := apitest.NewServer(t).SignUp("Ana")
 	data := encodeJPEG(t, 8, 8)
-	frameHeader := data[bytes.Index(data, []byte{0xff, 0xc0}):]
-	binary.BigEndian.PutUint16(frameHeader[5:], 5001)
-	binary.BigEndian.PutUint16(frameHeader[7:], 10_000)
+	const frameMarker, heightOffset, widthOffset = "\xff\xc0", 3, 5
+	_, frameHeader, _ := bytes.Cut(data, []byte(frameMarker))
+	binary.BigEndian.PutUint16(frameHeader[heightOffset:], 5001)
+	binary.BigEndian.PutUint16(frameHeader[widthOffset:], 10_000)
 
 	refusal := ana.UploadFile(data).RequireError(http.StatusRequestEntityTooLarge, "image_too_large")
 

@@ -95,11 +95,11 @@ func OpenRedis(tb testing.TB) (*redis.Client, string) {
 		_ = asynq.NewInspectorFromRedisClient(client).DeleteQueue(prefix, true)
 
 		ctx := context.Background()
-		keys := client.Scan(ctx, 0, "*"+prefix+"*", 10_000).Iterator()
-		for keys.Next(ctx) {
-			require.NoError(tb, client.Del(ctx, keys.Val()).Err())
+		keys, err := client.Keys(ctx, "*"+prefix+"*").Result()
+		require.NoError(tb, err)
+		if len(keys) > 0 {
+			require.NoError(tb, client.Del(ctx, keys...).Err())
 		}
-		require.NoError(tb, keys.Err())
 		require.NoError(tb, client.Close())
 	})
 	return client, prefix
