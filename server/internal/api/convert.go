@@ -9,3 +9,19 @@ func toNullable[T any](value *T) nullable.Nullable[T] {
 	}
 	return nullable.NewNullableWithValue(*value)
 }
+
+// fromNullable converts both null and an absent property to nil.
+func fromNullable[T any](value nullable.Nullable[T]) *T {
+	if !value.IsSpecified() || value.IsNull() {
+		return nil
+	}
+	return new(value.MustGet())
+}
+
+// getOrZero converts an absent property to its type's zero value.
+func getOrZero[T any](value *T) T {
+	if value == nil {
+		value = new(T)
+	}
+	return *value
+}

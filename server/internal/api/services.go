@@ -4,6 +4,7 @@ import (
 	"paceflock/server/internal/account"
 	"paceflock/server/internal/athlete"
 	"paceflock/server/internal/crew"
+	"paceflock/server/internal/event"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/presence"
@@ -17,6 +18,7 @@ type Services struct {
 	Accounts      *account.Service
 	Athletes      *athlete.Service
 	Crews         *crew.Service
+	Events        *event.Service
 	Media         *media.Service
 	Presence      *presence.Service
 	Notifications *notification.Service

@@ -5,7 +5,9 @@ import (
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/athlete"
 	"paceflock/server/internal/crew"
+	"paceflock/server/internal/event"
 	"paceflock/server/internal/media"
+	"paceflock/server/internal/model"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
@@ -39,5 +41,10 @@ func (a *App) buildServices() api.Services {
 	s.Crews = &crew.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Presence: s.Presence}
 	s.Athletes = athlete.NewService(a.DB)
 	s.Reports = report.NewService(a.DB, a.Limiter, a.Jobs, a.Mailer, a.Config.OperatorEmail)
+	s.Events = &event.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications}
+	s.Events.RegisterJobs(a.Jobs)
+	s.Crews.AddHook(crew.Hook{OnMemberExit: s.Events.HandleMemberExit, OnDelete: s.Events.HandleCrewDeletion})
+	s.Reports.RegisterSubject(model.ReportEvent, s.Events.FindReportSubject)
+	s.Privacy.OnBlockChange(s.Events.HandleBlockChange)
 	return s
 }

@@ -1,0 +1,85 @@
+package event
+
+import (
+	"cmp"
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/crew/membership"
+	"paceflock/server/internal/database"
+	"paceflock/server/internal/model"
+	"paceflock/server/internal/ratelimit"
+)
+
+// Draft is a new event. Its TimeZone may be empty unless it repeats.
+type Draft struct {
+	model.EventDetails
+	StartAt       time.Time
+	RepeatsWeekly bool
+}
+
+// Create stores an event and, if it repeats, its coming weeks. Any member may schedule one in a crew,
+// whose other members are notified.
+func (s *Service) Create(ctx context.Context, draft Draft) (*View, error) {
+	if err := s.normalizeDraft(&draft); err != nil {
+		return nil, err
+	}
+	rule := ratelimit.Rule{Name: "new events", Count: 60, Period: 24 * time.Hour}
+	if err := s.Limiter.Allow(ctx, rule, draft.HostID.String()); err != nil {
+		return nil, err
+	}
+
+	event := model.Event{ID: uuid.New(), EventDetails: draft.EventDetails, StartAt: draft.StartAt}
+	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+		if err := checkHostMembership(tx, event); err != nil {
+			return err
+		}
+		if draft.RepeatsWeekly {
+			if err := s.createSeries(tx, &event); err != nil {
+				return err
+			}
+		}
+		if err := tx.Create(&event).Error; err != nil {
+			return fmt.Errorf("insert event: %w", err)
+		}
+		return s.announceGroupRun(tx, event)
+	})
+	if err != nil {
+		return nil, err
+	}
+	return s.Get(ctx, draft.HostID, event.ID)
+}
+
+func (s *Service) normalizeDraft(draft *Draft) error {
+	if draft.RepeatsWeekly && draft.TimeZone == "" {
+		return apperror.Invalid("timeZone", "is required when repeatsWeekly is true")
+	}
+	draft.TimeZone = cmp.Or(draft.TimeZone, "UTC")
+	if err := normalizeDetails(&draft.EventDetails); err != nil {
+		return err
+	}
+	return validateStart(draft.StartAt, s.Clock.Now())
+}
+
+// checkHostMembership also keeps the host in the event's crew until tx ends.
+func checkHostMembership(tx *gorm.DB, event model.Event) error {
+	if event.CrewID == nil {
+		return nil
+	}
+	if err := tx.Exec("SELECT FROM crews WHERE id = ? FOR SHARE", event.CrewID).Error; err != nil {
+		return fmt.Errorf("lock crew: %w", err)
+	}
+	isMember, err := membership.IsMember(tx, *event.CrewID, event.HostID)
+	if err != nil {
+		return err
+	}
+	if !isMember {
+		return apperror.NotFound("crew")
+	}
+	return nil
+}
