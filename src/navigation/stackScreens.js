@@ -7,6 +7,8 @@ import { CrewMapScreen } from '../screens/CrewMap/CrewMapScreen';
 import { CrewBansScreen } from '../screens/CrewMembers/CrewBansScreen';
 import { CrewMembersScreen } from '../screens/CrewMembers/CrewMembersScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
+import { EventDetailScreen } from '../screens/EventDetail/EventDetailScreen';
+import { EventEditorScreen } from '../screens/EventEditor/EventEditorScreen';
 import { JoinCrewScreen } from '../screens/JoinCrew/JoinCrewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
@@ -30,6 +32,8 @@ export const stackScreens = {
   CrewMap: { component: CrewMapScreen },
   CrewMembers: { component: CrewMembersScreen },
   EditProfile: { component: EditProfileScreen, isModal: true },
+  EventDetail: { component: EventDetailScreen, path: 'events/:eventId' },
+  EventEditor: { component: EventEditorScreen, isModal: true },
   JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
   PersonalBests: { component: PersonalBestsScreen },

@@ -39,6 +39,7 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 		s.seedZones,
 		s.seedCrews,
 		s.seedSessions,
+		s.seedEvents,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {

@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { StatRow } from '../../components/StatRow';
+import { Text } from '../../components/Text';
+import { formatDay, formatTime } from '../../format/dates';
+import { formatNumber } from '../../format/numbers';
+import { joinDetails } from '../../format/text';
+import { useUnitFormat } from '../../format/useUnitFormat';
+
+/** What the event is, when it starts, its targets and its description. */
+export function EventHeading({ event }) {
+  const { t } = useTranslation();
+  const unitFormat = useUnitFormat();
+  const { sport, startAt, targetDistanceM, targetPaceSPerKm } = event;
+  const isCancelled = event.status === 'cancelled';
+
+  const paceStat = unitFormat.getPaceStat(targetPaceSPerKm, sport);
+  const durationMin = ((targetDistanceM / 1000) * targetPaceSPerKm) / 60;
+  const paceStats = targetPaceSPerKm
+    ? [paceStat, { label: t('events.detail.duration'), value: formatNumber(durationMin) }]
+    : [{ ...paceStat, value: t('events.detail.anyPace') }];
+
+  return (
+    <>
+      <View style={styles.titles}>
+        <Text variant="overline" color={isCancelled ? 'danger' : 'accent'}>
+          {joinDetails(
+            t(
+              isCancelled
+                ? 'events.tags.cancelled'
+                : `events.detail.kinds.${event.visibility}.${sport}`,
+            ),
+            formatDay(startAt),
+            formatTime(startAt),
+          )}
+        </Text>
+        <Text role="heading" variant="headline">
+          {event.title}
+        </Text>
+      </View>
+      <StatRow stats={[unitFormat.getDistanceStat(targetDistanceM, 1), ...paceStats]} />
+      {Boolean(event.description) && (
+        <Text selectable color="muted">
+          {event.description}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ titles: { gap: 6 } });

@@ -1,0 +1,120 @@
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { getTimeZone } from 'react-native-localize';
+import { Button } from '../../components/Button';
+import { FormField } from '../../components/form/FormField';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { useSubmit } from '../../components/form/useSubmit';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { showToast } from '../../components/toast';
+import { getTextRules } from '../../data/api/fieldRules';
+import { useEventActions } from '../../data/hooks/events';
+import { EventLoader } from '../Events/EventLoader';
+import { AudienceFields } from './AudienceFields';
+import { EffortFields } from './EffortFields';
+import {
+  getChangedFields,
+  getNewEventValues,
+  getStoredEventValues,
+  toEventFields,
+} from './eventForm';
+import { MeetingPointFields } from './MeetingPointFields';
+import { ScheduleFields } from './ScheduleFields';
+
+/** `event` is the stored event that is edited, or undefined for a new one. */
+function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues });
+  const { control, formState } = form;
+  const { submit, error, isSubmitting } = useSubmit(form, (values) =>
+    onSubmit(values, formState.defaultValues),
+  );
+  // The form is long, so a field with an error may be out of view.
+  const errorCount = Object.keys(formState.errors).length;
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          {errorCount > 0 && (
+            <Notice message={t('events.editor.errorCount', { count: errorCount })} />
+          )}
+          <Button title={submitTitle} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <ScreenHeader isModal title={title} />
+      <ScrollContent>
+        <FormField
+          control={control}
+          name="title"
+          rules={getTextRules('EventCreate', 'title')}
+          label={t('events.editor.title')}
+          placeholder={t('events.editor.titlePlaceholder')}
+          returnKeyType="done"
+        />
+        <EffortFields form={form} />
+        <ScheduleFields control={control} event={event} />
+        <MeetingPointFields control={control} />
+        <AudienceFields control={control} event={event} />
+        <FormField
+          control={control}
+          name="description"
+          rules={getTextRules('EventCreate', 'description')}
+          label={t('events.editor.description')}
+          placeholder={t('events.editor.descriptionPlaceholder')}
+          multiline
+        />
+      </ScrollContent>
+      <UnsavedChangesGuard control={control} />
+    </Screen>
+  );
+}
+
+export function EventEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { createEvent, updateEvent } = useEventActions();
+  const { eventId, crewId } = route.params ?? {};
+
+  async function saveNewEvent(values) {
+    const event = await createEvent({ ...toEventFields(values), timeZone: getTimeZone() });
+    navigation.replace('EventDetail', { eventId: event.id });
+  }
+
+  async function saveChanges(values, initialValues) {
+    const { includesLaterWeeks } = values;
+    await updateEvent(eventId, getChangedFields(initialValues, values), { includesLaterWeeks });
+    showToast(t('events.editor.saved'));
+    navigation.goBack();
+  }
+
+  if (!eventId) {
+    return (
+      <EventForm
+        title={t(crewId ? 'events.editor.groupRunTitle' : 'events.hostEvent')}
+        submitTitle={t('events.editor.create')}
+        defaultValues={getNewEventValues(crewId)}
+        onSubmit={saveNewEvent}
+      />
+    );
+  }
+  return (
+    <EventLoader eventId={eventId}>
+      {(event) => (
+        <EventForm
+          title={t('events.editor.editTitle')}
+          submitTitle={t('events.editor.save')}
+          event={event}
+          defaultValues={getStoredEventValues(event)}
+          onSubmit={saveChanges}
+        />
+      )}
+    </EventLoader>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { AgendaRow } from '../../components/AgendaRow';
+import { Tag } from '../../components/Tag';
+import { getEventPhase, getRemainingCapacity } from '../../data/events';
+import { formatTime } from '../../format/dates';
+import { joinDetails } from '../../format/text';
+import { useUnitFormat } from '../../format/useUnitFormat';
+import { formatDistanceAway, formatLaterMonth } from './eventText';
+
+export const EVENT_ROW_HEIGHT = 65;
+
+const TAG_COLORS = { cancelled: 'danger', started: 'accent', going: 'success', full: 'warning' };
+
+function getTagName(event) {
+  const phase = getEventPhase(event);
+  if (phase !== 'scheduled') return phase;
+  if (event.going) return 'going';
+  return getRemainingCapacity(event) === 0 ? 'full' : null;
+}
+
+/** With the user's `position`, it shows how far away the event is instead of how long it is. */
+export function EventRow({ event, position, ...rowProps }) {
+  const { t } = useTranslation();
+  const unitFormat = useUnitFormat();
+  const tagName = getTagName(event);
+  const isScheduled = event.status === 'scheduled';
+  return (
+    <AgendaRow
+      date={event.startAt}
+      sport={event.sport}
+      title={event.title}
+      subtitle={joinDetails(
+        event.sport !== 'run' && t(`common.sports.${event.sport}`),
+        formatLaterMonth(event.startAt),
+        formatTime(event.startAt),
+        formatDistanceAway(event, position, unitFormat) ??
+          unitFormat.formatShortDistance(event.targetDistanceM),
+        isScheduled && event.goingCount > 0 && t('events.goingCount', { count: event.goingCount }),
+      )}
+      trailing={tagName && <Tag title={t(`events.tags.${tagName}`)} color={TAG_COLORS[tagName]} />}
+      isPast={!isScheduled}
+      {...rowProps}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { getMeetingPoint } from '../../data/events';
+import { formatDate } from '../../format/dates';
+import { i18n } from '../../i18n/i18n';
+import { getDistanceM } from '../../track/geometry';
+
+const DAYS_PER_WEEK = 7;
+const SHORTEST_MONTH_DAYS = 28;
+
+/** `0.8 km away`, or null without a `position`. */
+export function formatDistanceAway(event, position, unitFormat) {
+  if (!position) return null;
+  const distanceM = getDistanceM(position, getMeetingPoint(event));
+  return i18n.t('events.away', { distance: unitFormat.formatDistanceWithUnit(distanceM, 1) });
+}
+
+/** The month of a start so distant that its day number is ambiguous, or null. */
+export function formatLaterMonth(startAt, now = new Date()) {
+  const isNear = differenceInCalendarDays(startAt, now) < SHORTEST_MONTH_DAYS;
+  return isNear ? null : formatDate(startAt, 'MMM yyyy');
+}
+
+/** `Run today`, `Run tomorrow`, `Ride on Sunday` or `Ride on 24 Jan`. */
+export function formatNextGroupRun(event, now = new Date()) {
+  const dayCount = differenceInCalendarDays(event.startAt, now);
+  return i18n.t(`events.groupRuns.${['nextToday', 'nextTomorrow'][dayCount] ?? 'nextOn'}`, {
+    sport: i18n.t(`common.sports.${event.sport}`),
+    day: formatDate(event.startAt, dayCount < DAYS_PER_WEEK ? 'EEEE' : 'd MMM'),
+  });
+}
