@@ -1267,11 +1267,9 @@ components:
         name:
           type: string
         icon:
-          type: string
-          description: As in `Crew`.
+          $ref: "#/components/schemas/CrewIcon"
         color:
-          type: string
-          description: As in `Crew`.
+          $ref: "#/components/schemas/CrewColor"
         memberCount:
           type: integer
     SharedSessionPage:

@@ -67,8 +67,8 @@ components:
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
-        icon: { type: string, description: As in `Crew`. }
-        color: { type: string, description: As in `Crew`. }
+        icon: { $ref: '#/components/schemas/CrewIcon' }
+        color: { $ref: '#/components/schemas/CrewColor' }
         memberCount: { type: integer }
 
     SharedSessionPage:

@@ -50,8 +50,8 @@ func toSharedCrew(crew model.Crew) oapi.SharedCrew {
 	return oapi.SharedCrew{
 		ID:          crew.ID,
 		Name:        crew.Name,
-		Icon:        crew.Icon,
-		Color:       crew.Color,
+		Icon:        oapi.CrewIcon(crew.Icon),
+		Color:       oapi.CrewColor(crew.Color),
 		MemberCount: crew.MemberCount,
 	}
 }

@@ -23,6 +23,10 @@ const (
 	startTimeStep  = 5 * time.Minute
 )
 
+// maxOutlineErrorRatio bounds the distance between a track and its stored line of 300 points, as a
+// fraction of the track's length.
+const maxOutlineErrorRatio = 1.0 / 150
+
 // SessionView is what other users see of a session.
 type SessionView struct {
 	ID        uuid.UUID
@@ -110,7 +114,9 @@ func buildView(stored model.Session, circle *model.Circle) (SessionView, error) 
 	if err != nil {
 		return SessionView{}, fmt.Errorf("session %s: %w", stored.ID, err)
 	}
-	if TouchesCircle(outline, circle) {
+	// The track can enter the circle where its simplified line only passes it.
+	widened := model.Circle{Lat: circle.Lat, Lng: circle.Lng, RadiusM: circle.RadiusM + stored.DistanceM*maxOutlineErrorRatio}
+	if TouchesCircle(outline, &widened) {
 		view.IsClipped = true
 		view.Polylines = clipTrack(outline, circle).EncodePolylines()
 		view.roundValues()

@@ -118,6 +118,25 @@ func TestSessionAwayFromZoneIsExact(t *testing.T) {
 	assert.Equal(t, getStart(9), shared.Session.StartedAt)
 }
 
+func TestDetourThatStoredLineOmitsStillRoundsTotals(t *testing.T) {
+	server, ana, ben := setUpUsers(t)
+	ride := tracktest.Start(track.ModeRide).SetInterval(60)
+	// So many bends raise the tolerance of the stored line above the length of the detour.
+	for range 200 {
+		ride.SetBearing(45).Move(350, 60).SetBearing(-45).Move(350, 60)
+	}
+	home := ride.SetBearing(0).Move(2000, 300).SetBearing(90).Move(300, 60).Points.Last()
+	run := publishRecording(ana, ride.SetBearing(270).Move(300, 60).SetBearing(0).Move(2000, 300))
+	hidden := privacytest.SetZone(t, server, ana, oapi.PrivacyZone{Lat: home.Lat, Lng: home.Lng, RadiusM: 100})
+
+	response := ben.Get(sessiontest.GetPath(run.ID) + "/shared")
+
+	shared := apitest.Decode[oapi.SharedSessionDetail](response).Session
+	require.Equal(t, run.Polylines, shared.Polylines)
+	privacytest.RequireClipped(t, hidden, response.Body)
+	assert.InDelta(t, 144_500, shared.DistanceM, 0)
+}
+
 func TestBestIsShownWhenRoundedDistanceImpliesIt(t *testing.T) {
 	efforts := viewFromHome(t, tracktest.Run(10_100, 3030)).Session.BestEfforts
 

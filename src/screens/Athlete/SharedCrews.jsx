@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
-import { IconTile } from '../../components/IconTile';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../theme/metrics';
+import { CrewEmblem } from '../Crews/CrewEmblem';
 
 export function SharedCrews({ crews }) {
   const { t } = useTranslation();
@@ -23,11 +22,11 @@ export function SharedCrews({ crews }) {
             onPress={() => navigation.navigate('CrewDetail', { crewId: crew.id })}
             style={styles.card}
           >
-            <IconTile icon={Users} />
+            <CrewEmblem crew={crew} size={40} />
             <View>
               <Text variant="label">{crew.name}</Text>
               <Text variant="caption" color="muted">
-                {t('privacy.athlete.memberCount', { count: crew.memberCount })}
+                {t('crews.memberCount', { count: crew.memberCount })}
               </Text>
             </View>
           </Card>

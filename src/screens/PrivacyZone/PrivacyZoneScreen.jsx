@@ -1,5 +1,4 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +27,6 @@ export function PrivacyZoneScreen({ navigation }) {
   const form = useForm({ defaultValues: privacyZone ?? UNPLACED_ZONE });
   const { lat, lng, radiusM } = useWatch({ control: form.control });
   const center = lat === null ? null : { lat, lng };
-  const [focus, setFocus] = useState(center);
   const locateAction = useLocateAction(moveCenter);
   const { submit, error, isSubmitting } = useSubmit(form, async (zone) => {
     await saveZone(zone);
@@ -40,7 +38,6 @@ export function PrivacyZoneScreen({ navigation }) {
     haptics.trigger('selection');
     form.setValue('lng', coordinate.lng, { shouldDirty: true });
     form.setValue('lat', coordinate.lat, { shouldDirty: true });
-    setFocus(coordinate);
   }
 
   function handleMapPress(coordinate) {
@@ -51,7 +48,7 @@ export function PrivacyZoneScreen({ navigation }) {
   return (
     <Screen tone="dark" isFullBleed>
       <View style={styles.map}>
-        <ZoneMap center={center} radiusM={radiusM} focus={focus} onPress={handleMapPress} />
+        <ZoneMap center={center} radiusM={radiusM} onPress={handleMapPress} />
         <ZoneMapControls
           hasCenter={Boolean(center)}
           locateAction={locateAction}

@@ -11,7 +11,8 @@ import { decodePolyline } from '../../track/polyline';
 
 const ALL_SESSIONS = {};
 const RECENT_SESSION_COUNT = 3;
-const VIEW_RADIUS_FACTOR = 1.5;
+const MIN_VIEW_RADIUS_M = 300;
+const VIEW_MARGIN_FACTOR = 1.15;
 const WORLD_BOUNDS = { minLat: -50, minLng: -130, maxLat: 65, maxLng: 150 };
 
 /** The user's latest tracks, which help to find the home on a map that has no search. */
@@ -32,15 +33,22 @@ function useRecentLines() {
   );
 }
 
-/** The zone around `center`, which is null until chosen. The camera frames `focus`, if any. */
-export function ZoneMap({ center, radiusM, focus, onPress }) {
+// The camera zooms in steps, so that the circle visibly grows with the slider between them.
+function getViewRadiusM(radiusM) {
+  const stepCount = Math.ceil(Math.log2((radiusM * VIEW_MARGIN_FACTOR) / MIN_VIEW_RADIUS_M));
+  return MIN_VIEW_RADIUS_M * 2 ** Math.max(0, stepCount);
+}
+
+/** The zone around `center`, which is null until the user has chosen it. */
+export function ZoneMap({ center, radiusM, onPress }) {
   const { top } = useContentInsets();
   const lines = useRecentLines();
   const { position } = useCurrentLocation();
-  const viewCenter = focus ?? lines[0]?.coordinates[0] ?? position;
+  const { lat, lng } = center ?? lines[0]?.coordinates[0] ?? position ?? {};
+  const viewRadiusM = getViewRadiusM(radiusM);
   const bounds = useMemo(
-    () => (viewCenter ? getBoundsAround(viewCenter, radiusM * VIEW_RADIUS_FACTOR) : WORLD_BOUNDS),
-    [viewCenter, radiusM],
+    () => (lat === undefined ? WORLD_BOUNDS : getBoundsAround({ lat, lng }, viewRadiusM)),
+    [lat, lng, viewRadiusM],
   );
   const zoneProps = center && {
     markers: [{ id: 'home', coordinate: center, content: <PinMarker />, anchor: 'bottom' }],
