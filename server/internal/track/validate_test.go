@@ -93,7 +93,7 @@ func FuzzBatchValidate(f *testing.F) {
 		segmentTracks := points.SplitSegments(segments)
 
 		assert.NotPanics(t, func() { points.IsPlausible(segmentTracks) })
-		assert.NoError(t, points.Simplify(4).Validate())
+		require.NoError(t, points.Simplify(4).Validate())
 		for _, effort := range track.FindBestEfforts(segmentTracks) {
 			assert.GreaterOrEqual(t, effort.TimeS, 0.0)
 			assert.LessOrEqual(t, effort.TimeS, points.Last().TimeS())

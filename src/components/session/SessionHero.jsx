@@ -10,15 +10,13 @@ import { useContentInsets } from '../Screen';
 import { Sheet } from '../Sheet';
 import { SessionMap } from './SessionMap';
 
-export function useSessionHeroHeight() {
-  return Math.round(useWindowDimensions().height * 0.38);
-}
+const WINDOW_HEIGHT_RATIO = 0.38;
 
 /** The map at the top of a summary. It scrolls with the page, so zooming happens in a sheet. */
 export function SessionHero({ session, track }) {
   const { t } = useTranslation();
   const { top } = useContentInsets();
-  const height = useSessionHeroHeight();
+  const height = Math.round(useWindowDimensions().height * WINDOW_HEIGHT_RATIO);
   const padding = useMemo(() => ({ top: top + 24, right: 64, bottom: 28, left: 64 }), [top]);
   const [isExpanded, setIsExpanded] = useState(false);
 

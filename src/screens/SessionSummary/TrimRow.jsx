@@ -87,9 +87,6 @@ export function TrimRow({ session, track, isOpen, onOpenChange }) {
           label={t('summary.trim.slider')}
           value={endIndex}
           valueText={formatDuration(endMs / 1000)}
-          unit={t('summary.trim.total', {
-            duration: formatDuration(track.points[lastIndex].t / 1000),
-          })}
           minimum={1}
           maximum={lastIndex}
           step={1}
