@@ -3,6 +3,9 @@ import { onlineManager } from '@tanstack/react-query';
 const MIN_RECONNECT_DELAY_MS = 500;
 const MAX_RECONNECT_DELAY_MS = 30_000;
 const UNAUTHORIZED_CLOSE_CODE = 4401;
+const PING_AFTER_IDLE_MS = 25_000;
+const RESPONSE_TIMEOUT_MS = 15_000;
+const HEARTBEAT_CHECK_INTERVAL_MS = 5000;
 
 /**
  * One account's WebSocket. Besides the server's messages, listeners get `ready` after each
@@ -17,6 +20,7 @@ export function createRealtimeClient({ apiUrl, tokens }) {
   let failureCount = 0;
   let refusedToken = null;
   let reconnectTimer;
+  let heartbeat;
 
   function dispatch(message) {
     for (const { type, listener } of [...subscriptions]) {
@@ -26,6 +30,7 @@ export function createRealtimeClient({ apiUrl, tokens }) {
 
   function handleMessage({ data }) {
     const message = JSON.parse(data);
+    heartbeat = { isAwaitingResponse: false, sinceMs: Date.now() };
     if (message.type === 'ready') {
       isReady = true;
       failureCount = 0;
@@ -58,6 +63,7 @@ export function createRealtimeClient({ apiUrl, tokens }) {
     const connection = new WebSocket(`${apiUrl.replace(/^http/, 'ws')}/ws`);
     let accessToken;
     socket = connection;
+    heartbeat = { isAwaitingResponse: true, sinceMs: Date.now() };
     connection.onmessage = handleMessage;
     connection.onopen = async () => {
       try {
@@ -74,8 +80,21 @@ export function createRealtimeClient({ apiUrl, tokens }) {
     };
   }
 
+  /** A socket can stay open for minutes after a change of network has broken it. */
+  function checkHeartbeat() {
+    if (!socket) return;
+    const elapsedMs = Math.abs(Date.now() - heartbeat.sinceMs);
+    if (heartbeat.isAwaitingResponse) {
+      if (elapsedMs >= RESPONSE_TIMEOUT_MS) scheduleReconnect();
+    } else if (elapsedMs >= PING_AFTER_IDLE_MS) {
+      heartbeat = { isAwaitingResponse: true, sinceMs: Date.now() };
+      socket.send(JSON.stringify({ type: 'ping' }));
+    }
+  }
+
   /** Drops `message` while disconnected. Senders repeat their state on `ready`. */
   function send(message) {
+    checkHeartbeat();
     if (isReady) socket.send(JSON.stringify(message));
     // Timers stop in the background, where a recording still sends its presence.
     else if (!socket) connect();
@@ -93,7 +112,9 @@ export function createRealtimeClient({ apiUrl, tokens }) {
     isStarted = true;
     connect();
     const unsubscribe = onlineManager.subscribe(connect);
+    const heartbeatTimer = setInterval(checkHeartbeat, HEARTBEAT_CHECK_INTERVAL_MS);
     return function stop() {
+      clearInterval(heartbeatTimer);
       isStarted = false;
       unsubscribe();
       disconnect();

@@ -70,6 +70,31 @@ test('replaces an access token that the server refused', async () => {
   expect(sockets.at(-1).sentMessages).toEqual([{ type: 'auth', accessToken: 'new' }]);
 });
 
+test('keeps an idle socket that answers its ping', () => {
+  jest.advanceTimersByTime(25_000);
+  expect(sockets[0].sentMessages.at(-1)).toEqual({ type: 'ping' });
+
+  receiveMessage({ type: 'pong' });
+  jest.advanceTimersByTime(20_000);
+
+  expect(sockets).toHaveLength(1);
+});
+
+test('replaces a socket that does not answer its ping', () => {
+  jest.advanceTimersByTime(45_000);
+
+  expect(sockets).toHaveLength(2);
+});
+
+test('replaces an unresponsive socket on send, while timers are stopped', () => {
+  for (const delayMs of [30_000, 20_000]) {
+    jest.setSystemTime(Date.now() + delayMs);
+    client.send({ type: 'presence.update' });
+  }
+
+  expect(sockets).toHaveLength(2);
+});
+
 test('does not reconnect once stopped', () => {
   sockets[0].onclose({ code: 1006 });
 
