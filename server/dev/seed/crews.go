@@ -38,7 +38,7 @@ var crewProfiles = []crewProfile{
 	},
 	{
 		name: "Harbour Wheelers", icon: "ride", color: "graphite", isPublic: true,
-		description: "No-drop rides from the harbour every Sunday. Bring a spare tube and an appetite.",
+		description: "No-drop rides. We leave the harbour every Sunday, so bring a spare tube and an appetite.",
 		firstNames:  []string{"Theo", "Mateo", "Ravi", "Maya", "Luca", "Zara", "Marco", "Daniel", "Ben"},
 	},
 	{
@@ -76,10 +76,10 @@ func (s *seeder) seedCrews(ctx context.Context) error {
 	if err := s.DB.WithContext(ctx).Model(&s.getCrew("Night Owls").Crew).Update("invite_code", demoInviteCode).Error; err != nil {
 		return fmt.Errorf("set demo invite code: %w", err)
 	}
-	for _, recording := range liveRecordings {
+	for _, firstName := range []string{"Maya", "Jonas", "Priya"} {
 		update := account.ProfileUpdate{ShareLiveLocation: new(true)}
-		if _, err := s.Services.Accounts.UpdateProfile(ctx, s.getAthlete(recording.firstName).ID, update); err != nil {
-			return fmt.Errorf("turn on live sharing for %s: %w", recording.firstName, err)
+		if _, err := s.Services.Accounts.UpdateProfile(ctx, s.getAthlete(firstName).ID, update); err != nil {
+			return fmt.Errorf("turn on live sharing for %s: %w", firstName, err)
 		}
 	}
 	return nil

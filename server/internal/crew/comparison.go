@@ -32,7 +32,7 @@ const comparisonQuery = `
 				)
 			) AS best_pace_s_per_km
 		FROM shared_sessions shared
-		WHERE shared.user_id = users.id AND shared.local_date BETWEEN ? AND ?
+		WHERE shared.user_id = crew_members.user_id AND shared.local_date BETWEEN ? AND ?
 			AND shared.is_plausible AND ? IN ('', shared.sport)
 	) week
 	WHERE crew_members.crew_id = ? AND ?

@@ -24,6 +24,7 @@ import { WeekPicker } from './WeekPicker';
 import { getWeekStats } from './weekStats';
 
 const SPORT_FILTERS = [undefined, ...Object.keys(SPORT_ICONS)];
+const STAT_LABEL_KEYS = { distance: 'units.distanceLabel', best: 'crews.detail.best' };
 
 function Comparison({ crew }) {
   const { t } = useTranslation();
@@ -39,7 +40,13 @@ function Comparison({ crew }) {
     <View style={styles.header}>
       <Card tone="dark" style={styles.summary}>
         <WeekPicker weeksAgo={weeksAgo} onChange={setWeeksAgo} />
-        <StatRow stats={getWeekStats(query.data?.totals, { unitFormat, sport })} />
+        <StatRow
+          stats={getWeekStats(query.data?.totals, {
+            unitFormat,
+            sport,
+            labelKeys: STAT_LABEL_KEYS,
+          })}
+        />
         <Text variant="caption" color="muted">
           {t(sport ? 'crews.comparison.sportNote' : 'crews.comparison.note')}
         </Text>
@@ -59,7 +66,6 @@ function Comparison({ crew }) {
           <Text variant="overline" color="muted">
             {t('crews.comparison.participation', {
               count: rows.filter((row) => row.rank !== null).length,
-              total: rows.length,
             })}
           </Text>
           <Text variant="caption" color="muted" align="right" style={styles.columns}>

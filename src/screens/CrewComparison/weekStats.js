@@ -5,13 +5,12 @@ import { i18n } from '../../i18n/i18n';
 const WHOLE_TOTAL_THRESHOLD = 100;
 
 /** The `StatRow` figures of a crew's week. `totals` is undefined while it loads. */
-export function getWeekStats(totals, { unitFormat, sport, distanceKey = 'units.distanceLabel' }) {
+export function getWeekStats(totals, { unitFormat, sport, labelKeys }) {
   const { distanceUnit, unitLengthM, formatDistance, formatPace, getPaceUnit } = unitFormat;
   const fractionDigits = totals?.distanceM >= WHOLE_TOTAL_THRESHOLD * unitLengthM ? 0 : 1;
-  const bestKey = sport === 'ride' ? 'crews.detail.bestSpeed' : 'crews.detail.bestPace';
   return [
     {
-      label: i18n.t(distanceKey, { unit: distanceUnit }),
+      label: i18n.t(labelKeys.distance, { unit: distanceUnit }),
       value: totals ? formatDistance(totals.distanceM, fractionDigits) : MISSING_VALUE,
     },
     {
@@ -19,7 +18,7 @@ export function getWeekStats(totals, { unitFormat, sport, distanceKey = 'units.d
       value: totals ? formatNumber(totals.sessionCount) : MISSING_VALUE,
     },
     {
-      label: i18n.t(bestKey, { unit: getPaceUnit(sport) }),
+      label: i18n.t(labelKeys.best, { unit: getPaceUnit(sport) }),
       value: formatPace(totals?.bestPaceSPerKm, sport),
     },
   ];

@@ -28,7 +28,7 @@ export function MemberView({ crew }) {
   const comparison = useCrewComparison(crew.id, { weekStart: getWeekStart(new Date()) });
   const stats = getWeekStats(comparison.data?.totals, {
     unitFormat,
-    distanceKey: 'crews.detail.weekDistance',
+    labelKeys: { distance: 'crews.detail.weekDistance', best: 'crews.detail.bestPace' },
   });
   const inviteAction = { icon: UserPlus, onPress: () => setOpenSheet('invite') };
 

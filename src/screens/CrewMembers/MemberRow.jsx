@@ -7,14 +7,13 @@ import { Tag } from '../../components/Tag';
 import { formatDate } from '../../format/dates';
 import { joinDetails } from '../../format/text';
 import { ActionRow } from '../Crews/ActionRow';
-import { formatPresence } from '../Crews/crewText';
 import { getShownUser } from './getShownUser';
 
 export function MemberRow({ member, presence, onPress, onManage }) {
   const { t } = useTranslation();
   const user = getShownUser(member);
   const subtitle = presence
-    ? joinDetails(t('crews.presence.title'), formatPresence(presence))
+    ? joinDetails(t('crews.presence.title'), t(`common.sports.${presence.mode}`))
     : t('crews.members.joinedOn', { date: formatDate(member.joinedAt, 'd MMM yyyy') });
   return (
     <ActionRow

@@ -8,11 +8,7 @@ export function ActionRow({ children, ...rowProps }) {
   const styles = useStyles();
   return (
     <Row gap={spacing.md} style={styles.container}>
-      <ListRow
-        hasChevron={!children && Boolean(rowProps.onPress)}
-        style={styles.row}
-        {...rowProps}
-      />
+      <ListRow hasChevron={false} style={styles.row} {...rowProps} />
       {children}
     </Row>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -7,16 +7,23 @@ import { spacing } from '../../theme/metrics';
 import { getCrewAppearance } from './CrewEmblem';
 import { formatCrewAccess, formatMemberCount } from './crewText';
 
+const MIN_REGULAR_WIDTH = 360;
+
 /** A crew in its own colors. `tag` (`Tag` props) replaces the note on who can join. */
 export function CrewCard({ crew, tag, style, ...cardProps }) {
   const { Icon, gradient } = getCrewAppearance(crew);
+  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
   return (
     <Card tone="dark" gradient={gradient} style={[styles.card, style]} {...cardProps}>
       <View>
         <Icon size={28} color={colors.white} />
       </View>
       <View>
-        <Text variant="section" numberOfLines={3} style={styles.name}>
+        <Text
+          variant="section"
+          numberOfLines={3}
+          style={[styles.name, isNarrow && styles.narrowName]}
+        >
           {crew.name}
         </Text>
         <Text variant="caption">{formatMemberCount(crew)}</Text>
@@ -29,5 +36,6 @@ export function CrewCard({ crew, tag, style, ...cardProps }) {
 const styles = StyleSheet.create({
   card: { justifyContent: 'space-between', paddingRight: spacing.sm },
   name: { lineHeight: 23, marginBottom: 2 },
+  narrowName: { fontSize: 17, lineHeight: 20 },
   tag: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: spacing.sm },
 });
