@@ -13,6 +13,7 @@ import { getWeekStart } from '../../format/dates';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { getWeekStats } from '../CrewComparison/weekStats';
 import { CrewHero } from '../Crews/CrewHero';
+import { GroupRuns } from '../Events/GroupRuns';
 import { AboutSection } from './AboutSection';
 import { ActiveNowSection } from './ActiveNowSection';
 import { CrewMenu } from './CrewMenu';
@@ -61,6 +62,7 @@ export function MemberView({ crew }) {
             <Button variant="contrast" title={t('crews.invite.people')} {...inviteAction} />
           </Card>
         )}
+        <GroupRuns crewId={crew.id} canSchedule />
         <WeekSection crewId={crew.id} query={comparison} />
         <AboutSection crew={crew} />
         <SharingSection crew={crew} />

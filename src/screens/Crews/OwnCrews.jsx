@@ -13,6 +13,7 @@ import { useActiveCrewmates } from '../../data/hooks/presence';
 import { palettes } from '../../theme/colors';
 import { crewGradients } from '../../theme/crewGradients';
 import { radii, spacing } from '../../theme/metrics';
+import { useNextGroupRunLabel } from '../Events/useNextGroupRunLabel';
 import { CrewCard } from './CrewCard';
 
 const CARD_HEIGHT = 188;
@@ -21,6 +22,7 @@ function OwnCrewCard({ crew }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { length: count } = useActiveCrewmates(crew.id);
+  const groupRunLabel = useNextGroupRunLabel(crew.id);
   const activeTag = {
     title: t('crews.presence.count', { count }),
     dotColor: palettes.dark.success,
@@ -28,7 +30,7 @@ function OwnCrewCard({ crew }) {
   return (
     <CrewCard
       crew={crew}
-      tag={count > 0 ? activeTag : null}
+      tag={count > 0 ? activeTag : groupRunLabel && { title: groupRunLabel }}
       onPress={() => navigation.navigate('CrewDetail', { crewId: crew.id })}
       style={styles.cell}
     />
