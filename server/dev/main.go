@@ -15,6 +15,7 @@ import (
 	"github.com/caarlos0/env/v11"
 
 	"paceflock/server/dev/fakepush"
+	"paceflock/server/dev/fakestore"
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
@@ -44,12 +45,13 @@ func run() error {
 
 	pushGateway := fakepush.NewGateway(os.Stdout)
 	options := app.Options{
-		Config:      cfg,
-		Logger:      slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
-		Clock:       clock.System{},
-		Mailer:      consoleMailer{},
-		PushGateway: pushGateway,
-		WrapHandler: pushGateway.WrapHandler,
+		Config:          cfg,
+		Logger:          slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
+		Clock:           clock.System{},
+		Mailer:          consoleMailer{},
+		PushGateway:     pushGateway,
+		ReceiptVerifier: fakestore.NewVerifier(clock.System{}),
+		WrapHandler:     pushGateway.WrapHandler,
 	}
 	if err := seedEmptyDatabase(ctx, options); err != nil {
 		return err

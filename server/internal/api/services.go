@@ -2,7 +2,9 @@ package api
 
 import (
 	"paceflock/server/internal/account"
+	"paceflock/server/internal/analysis"
 	"paceflock/server/internal/athlete"
+	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
 	"paceflock/server/internal/media"
@@ -11,12 +13,15 @@ import (
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
 	"paceflock/server/internal/session"
+	"paceflock/server/internal/subscription"
 )
 
 // Services holds the domain services that handlers call.
 type Services struct {
 	Accounts      *account.Service
+	Analysis      *analysis.Service
 	Athletes      *athlete.Service
+	Badges        *badge.Service
 	Crews         *crew.Service
 	Events        *event.Service
 	Media         *media.Service
@@ -25,4 +30,5 @@ type Services struct {
 	Privacy       *privacy.Service
 	Reports       *report.Service
 	Sessions      *session.Service
+	Subscriptions *subscription.Service
 }

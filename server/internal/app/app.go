@@ -22,6 +22,7 @@ import (
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/ratelimit"
 	"paceflock/server/internal/realtime"
+	"paceflock/server/internal/subscription"
 )
 
 // Options holds what an entry point chooses: the settings and the external boundaries.
@@ -31,6 +32,8 @@ type Options struct {
 	Clock       clock.Clock
 	Mailer      mail.Mailer
 	PushGateway notification.PushGateway
+	// ReceiptVerifier is optional. Without it, purchases are reported unavailable.
+	ReceiptVerifier subscription.ReceiptVerifier
 	// WrapHandler is optional, and lets an entry point serve endpoints of its own beside the API.
 	WrapHandler func(http.Handler) http.Handler
 }

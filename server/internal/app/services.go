@@ -2,8 +2,10 @@ package app
 
 import (
 	"paceflock/server/internal/account"
+	"paceflock/server/internal/analysis"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/athlete"
+	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
 	"paceflock/server/internal/media"
@@ -13,6 +15,7 @@ import (
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
 	"paceflock/server/internal/session"
+	"paceflock/server/internal/subscription"
 )
 
 // buildServices creates the domain services, each after those that it depends on.
@@ -46,5 +49,10 @@ func (a *App) buildServices() api.Services {
 	s.Crews.AddHook(crew.Hook{OnMemberExit: s.Events.HandleMemberExit, OnDelete: s.Events.HandleCrewDeletion})
 	s.Reports.RegisterSubject(model.ReportEvent, s.Events.FindReportSubject)
 	s.Privacy.OnBlockChange(s.Events.HandleBlockChange)
+	s.Subscriptions = &subscription.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Verifier: a.ReceiptVerifier}
+	s.Subscriptions.RegisterJobs(a.Jobs)
+	s.Badges = badge.NewService(a.DB)
+	s.Sessions.AddHook(badge.HandleSessionChange)
+	s.Analysis = analysis.NewService(a.DB, a.Clock)
 	return s
 }
