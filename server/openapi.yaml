@@ -30,6 +30,35 @@ info:
 security:
   - bearerAuth: []
 paths:
+  /analysis:
+    get:
+      operationId: getAnalysis
+      summary: Get the user's trends, progression and race predictions
+      description: A user without premium gets 403 `premium_required`. Only plausible
+        sessions count.
+      tags:
+        - Premium
+      parameters:
+        - name: sport
+          in: query
+          description: The default is `run`.
+          schema:
+            $ref: "#/components/schemas/Sport"
+        - name: today
+          in: query
+          description: The user's local date. The default is the date in UTC.
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: The analysis of one sport.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Analysis"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /athletes/{id}:
     get:
       operationId: getAthlete
@@ -154,6 +183,21 @@ paths:
       responses:
         "204":
           description: The device is signed out, or already was.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /badges:
+    get:
+      operationId: listBadges
+      summary: List every badge with the user's progress
+      tags:
+        - Achievements
+      responses:
+        "200":
+          description: All badges.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/BadgeList"
         default:
           $ref: "#/components/responses/ErrorResponse"
   /blocks:
@@ -1121,6 +1165,67 @@ paths:
                 $ref: "#/components/schemas/SharedSessionDetail"
         default:
           $ref: "#/components/responses/ErrorResponse"
+  /subscription:
+    get:
+      operationId: getSubscription
+      summary: Get the user's subscription
+      description: The socket message `subscription.changed` reports a change of `premium`.
+      tags:
+        - Premium
+      responses:
+        "200":
+          description: The subscription.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subscription"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /subscription/receipts:
+    post:
+      operationId: submitReceipt
+      summary: Verify a store receipt and apply it to the user
+      description: >
+        Idempotent. A genuine receipt that has expired is accepted and grants
+        nothing. Errors:
+
+        422 `receipt_invalid`, 409 `receipt_in_use` when it serves another
+        account, and
+
+        503 `purchases_unavailable` when the server has no verifier.
+      tags:
+        - Premium
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ReceiptSubmission"
+      responses:
+        "200":
+          description: The subscription.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subscription"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /subscription/refresh:
+    post:
+      operationId: refreshSubscription
+      summary: Verify the user's active receipts again
+      description: For when the store tells the phone that an entitlement has ended.
+      tags:
+        - Premium
+      responses:
+        "200":
+          description: The subscription.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Subscription"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
 components:
   securitySchemes:
     bearerAuth:
@@ -1209,6 +1314,85 @@ components:
             dotted path.
           additionalProperties:
             type: string
+    AnalysisWeek:
+      type: object
+      description: The totals of one week's segments of the sport.
+      required:
+        - weekStart
+        - sessionCount
+        - distanceM
+        - movingTimeS
+      properties:
+        weekStart:
+          type: string
+          format: date
+        sessionCount:
+          type: integer
+        distanceM:
+          type: number
+          format: double
+        movingTimeS:
+          type: number
+          format: double
+    AnalysisEffort:
+      type: object
+      required:
+        - distanceKey
+        - timeS
+        - sessionId
+        - localDate
+      properties:
+        distanceKey:
+          $ref: "#/components/schemas/DistanceKey"
+        timeS:
+          type: number
+          format: double
+        sessionId:
+          type: string
+          format: uuid
+        localDate:
+          type: string
+          format: date
+    RacePrediction:
+      type: object
+      required:
+        - distanceKey
+        - timeS
+        - isRough
+        - basis
+      properties:
+        distanceKey:
+          $ref: "#/components/schemas/DistanceKey"
+        timeS:
+          type: number
+          format: double
+        isRough:
+          type: boolean
+          description: The race is much longer than every recent effort.
+        basis:
+          $ref: "#/components/schemas/AnalysisEffort"
+    Analysis:
+      type: object
+      required:
+        - weeks
+        - progression
+        - predictions
+      properties:
+        weeks:
+          type: array
+          description: The 52 weeks up to the current one, oldest first.
+          items:
+            $ref: "#/components/schemas/AnalysisWeek"
+        progression:
+          type: array
+          description: Every effort that was a personal best on its day, oldest first.
+          items:
+            $ref: "#/components/schemas/AnalysisEffort"
+        predictions:
+          type: array
+          description: For runs only. Empty without an effort in the last 90 days.
+          items:
+            $ref: "#/components/schemas/RacePrediction"
     Athlete:
       type: object
       required:
@@ -1347,6 +1531,118 @@ components:
           type: string
         user:
           $ref: "#/components/schemas/User"
+    BadgeCategory:
+      type: string
+      enum:
+        - distance
+        - speed
+        - consistency
+        - crews
+    BadgeUnit:
+      type: string
+      description: The unit of `target` and `value`. A lower time is better.
+      enum:
+        - distance
+        - elevation
+        - time
+        - sessions
+        - days
+        - weeks
+        - crewmates
+    Badge:
+      type: object
+      required:
+        - key
+        - name
+        - criteria
+        - inscription
+        - category
+        - unit
+        - isTotal
+        - isRecord
+        - target
+        - value
+        - progress
+        - earnedAt
+        - localDate
+        - sessionId
+      properties:
+        key:
+          type: string
+        name:
+          type: string
+        criteria:
+          type: string
+        inscription:
+          type: string
+          description: The text on the medal. Empty to show `value`.
+        category:
+          $ref: "#/components/schemas/BadgeCategory"
+        unit:
+          $ref: "#/components/schemas/BadgeUnit"
+        isTotal:
+          type: boolean
+          description: Whether `value` is a sum rather than a best.
+        isRecord:
+          type: boolean
+          description: Whether it moves to each session that improves `value`.
+        target:
+          type: number
+          format: double
+          description: 0 when any value earns the badge.
+        value:
+          type: number
+          format: double
+          nullable: true
+        progress:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 1
+        earnedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The end of the session that earned the badge, or null while it is
+            locked.
+        localDate:
+          type: string
+          format: date
+          nullable: true
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+    WeekStreak:
+      type: object
+      nullable: true
+      description: The latest run of consecutive weeks with a session. It may have ended.
+      required:
+        - weekCount
+        - lastWeekStart
+      properties:
+        weekCount:
+          type: integer
+        lastWeekStart:
+          type: string
+          format: date
+    BadgeList:
+      type: object
+      required:
+        - items
+        - nextCursor
+        - latestStreak
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/Badge"
+        nextCursor:
+          type: string
+          nullable: true
+          description: Always null.
+        latestStreak:
+          $ref: "#/components/schemas/WeekStreak"
     BlockedUser:
       type: object
       required:
@@ -2713,6 +3009,37 @@ components:
           $ref: "#/components/schemas/IsClipped"
         track:
           $ref: "#/components/schemas/TrackPoints"
+    ReceiptSubmission:
+      type: object
+      additionalProperties: false
+      required:
+        - receipt
+      properties:
+        receipt:
+          type: string
+          minLength: 1
+          maxLength: 200000
+    Subscription:
+      type: object
+      required:
+        - premium
+        - productId
+        - expiresAt
+        - canPurchase
+      properties:
+        premium:
+          type: boolean
+        productId:
+          type: string
+          nullable: true
+        expiresAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: The end of the last paid period, or null if there was none.
+        canPurchase:
+          type: boolean
+          description: False when the server cannot verify receipts.
     UserSummary:
       type: object
       description: A user as other users see them.

@@ -5,6 +5,7 @@ import { startEventSync } from './events';
 import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
 import { startProfileSync } from './profile';
 import { startSessionUploads } from './sessions/sessionUploads';
+import { startEntitlementSync } from './subscription';
 import { startWatchSync } from './watchSync';
 
 function startRefetchOnReconnect({ realtime, queryClient }) {
@@ -17,6 +18,7 @@ function startRefetchOnReconnect({ realtime, queryClient }) {
  */
 export const accountTasks = [
   startCrewSync,
+  startEntitlementSync,
   startEventSync,
   startInboxSync,
   startPresenceSender,

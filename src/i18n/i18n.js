@@ -10,6 +10,7 @@ import feed from './en/feed.json';
 import history from './en/history.json';
 import location from './en/location.json';
 import notifications from './en/notifications.json';
+import premium from './en/premium.json';
 import privacy from './en/privacy.json';
 import profile from './en/profile.json';
 import record from './en/record.json';
@@ -31,6 +32,7 @@ const en = {
   history,
   location,
   notifications,
+  premium,
   privacy,
   profile,
   record,

@@ -11,6 +11,7 @@ import { EventDetailScreen } from '../screens/EventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/EventEditor/EventEditorScreen';
 import { JoinCrewScreen } from '../screens/JoinCrew/JoinCrewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
+import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
 import { PrivacyZoneScreen } from '../screens/PrivacyZone/PrivacyZoneScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
@@ -36,6 +37,7 @@ export const stackScreens = {
   EventEditor: { component: EventEditorScreen, isModal: true },
   JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
+  Paywall: { component: PaywallScreen, isModal: true },
   PersonalBests: { component: PersonalBestsScreen },
   PrivacyZone: { component: PrivacyZoneScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },

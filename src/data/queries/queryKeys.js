@@ -21,4 +21,5 @@ export const queryKeys = {
   pushToken: ['pushToken'],
   routes: ['routes'],
   sessions: ['sessions'],
+  subscription: ['subscription'],
 };

@@ -1,5 +1,6 @@
 import { profileWrites } from '../writes/profile';
 import { sessionWrites } from '../writes/sessions';
+import { subscriptionWrites } from '../writes/subscription';
 
 /**
  * Every kind of queued write. The keys are stored on the phone, so a key is never renamed.
@@ -9,4 +10,5 @@ import { sessionWrites } from '../writes/sessions';
 export const writeHandlers = {
   ...profileWrites,
   ...sessionWrites,
+  ...subscriptionWrites,
 };

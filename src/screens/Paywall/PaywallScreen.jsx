@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { TextButton } from '../../components/TextButton';
+import { showToast } from '../../components/toast';
+import { useRetainedValue } from '../../components/useRetainedValue';
+import { usePremiumState, useProducts } from '../../data/hooks/subscription';
+import { usePlatform } from '../../platformContext';
+import { BenefitList } from './BenefitList';
+import { usePurchase, useRestore } from './billingActions';
+import { PremiumGlow } from './PremiumGlow';
+import { PremiumHeading } from './PremiumHeading';
+import { ProductOffer } from './ProductOffer';
+import { PurchaseFooter } from './PurchaseFooter';
+import { RoutesArtwork } from './RoutesArtwork';
+import { ActiveStatusCard, PendingStatusCard } from './StatusCards';
+import { TrendArtwork } from './TrendArtwork';
+
+/** `reason` is `routeLimit` or `analysis` when the user came for that, and returns to it after. */
+export function PaywallScreen({ navigation, route }) {
+  const reason = route.params?.reason;
+  const { t } = useTranslation();
+  const { haptics } = usePlatform();
+  const productsQuery = useProducts();
+  const purchase = usePurchase();
+  const restore = useRestore();
+  const [period, setPeriod] = useState('year');
+  const isBusy = purchase.isPending || restore.isPending;
+  // Every purchase passes through the queue, which must not flash the pending state.
+  const state = useRetainedValue(usePremiumState(), isBusy);
+  const products = productsQuery.data ?? [];
+  const product = products.find((item) => item.period === period) ?? products[0];
+
+  function handlePurchase(outcome) {
+    if (outcome !== 'active') return;
+    haptics.trigger('success');
+    showToast(t('premium.welcome'));
+    if (reason) navigation.goBack();
+  }
+
+  function renderFooter() {
+    if (state !== 'free') {
+      return (
+        <Button title={t('common.done')} variant="contrast" onPress={() => navigation.goBack()} />
+      );
+    }
+    if (!product) return null;
+    return (
+      <PurchaseFooter
+        product={product}
+        isLoading={isBusy}
+        onPurchase={() => purchase.mutate(product.id, { onSuccess: handlePurchase })}
+      />
+    );
+  }
+
+  return (
+    <Screen tone="dark" backdrop={<PremiumGlow />} footer={renderFooter()}>
+      <ScreenHeader isModal>
+        {state === 'free' && (
+          <TextButton
+            title={t('premium.restore')}
+            color="text"
+            isDisabled={isBusy}
+            onPress={() => restore.mutate()}
+          />
+        )}
+      </ScreenHeader>
+      <ScrollContent>
+        <PremiumHeading topic={state === 'free' ? (reason ?? 'general') : state} />
+        {state === 'active' && <ActiveStatusCard />}
+        {state === 'pending' && <PendingStatusCard />}
+        {reason === 'routeLimit' ? <RoutesArtwork /> : <TrendArtwork height={72} />}
+        <BenefitList />
+        {state === 'free' && (
+          <ProductOffer query={productsQuery} selectedProduct={product} onSelect={setPeriod} />
+        )}
+      </ScrollContent>
+    </Screen>
+  );
+}
