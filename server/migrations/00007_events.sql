@@ -1,4 +1,5 @@
 -- +goose Up
+CREATE EXTENSION IF NOT EXISTS btree_gist;
 
 -- The template from which the occurrences of a weekly event are created.
 CREATE TABLE event_series (
@@ -54,9 +55,8 @@ CREATE TABLE events (
 CREATE INDEX events_host_id_idx ON events (host_id, start_at);
 CREATE INDEX events_crew_id_idx ON events (crew_id, start_at, id);
 CREATE UNIQUE INDEX events_series_id_idx ON events (series_id, week_index) WHERE series_id IS NOT NULL;
--- The nearby list filters by point where events are sparse, and reads in time order where they are dense.
-CREATE INDEX events_public_point_idx ON events USING gist (meet_point) WHERE visibility = 'public' AND NOT is_cancelled;
-CREATE INDEX events_public_start_at_idx ON events (start_at, id) WHERE visibility = 'public' AND NOT is_cancelled;
+-- Finds the events around a point in the order of their start, with no sort.
+CREATE INDEX events_nearby_idx ON events USING gist (meet_point, start_at) WHERE visibility = 'public' AND NOT is_cancelled;
 
 CREATE TABLE rsvps (
     event_id   uuid NOT NULL REFERENCES events ON DELETE CASCADE,
