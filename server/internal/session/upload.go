@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"time"
-	_ "time/tzdata" // Local dates must not depend on the host having a zone database.
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -15,6 +14,7 @@ import (
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/track"
+	"paceflock/server/internal/validate"
 )
 
 // The start is not compared with the server's time, because a phone with a
@@ -79,10 +79,9 @@ func newTooManyBatchesError() error {
 
 // computeLocalTime returns the wall-clock reading at instant in timeZone, as a UTC time.
 func computeLocalTime(instant time.Time, timeZone string) (time.Time, error) {
-	location, err := time.LoadLocation(timeZone)
-	// LoadLocation gives these two names a meaning of its own.
-	if err != nil || timeZone == "" || timeZone == "Local" {
-		return time.Time{}, apperror.Invalid("timeZone", "must be an IANA time zone name")
+	location, err := validate.TimeZone("timeZone", timeZone)
+	if err != nil {
+		return time.Time{}, err
 	}
 	_, offsetS := instant.In(location).Zone()
 	return instant.UTC().Add(time.Duration(offsetS) * time.Second), nil
