@@ -30,11 +30,6 @@ func NewVerifier(clk clock.Clock) *Verifier {
 	return &Verifier{clock: clk, purchaseTimes: map[uuid.UUID]time.Time{}}
 }
 
-// CreateReceipt returns the receipt of a new purchase.
-func CreateReceipt(productID string) string {
-	return receiptPrefix + productID + ":" + uuid.NewString()
-}
-
 // VerifyReceipt implements subscription.ReceiptVerifier.
 func (v *Verifier) VerifyReceipt(_ context.Context, receipt string) (subscription.Purchase, error) {
 	fields, hasPrefix := strings.CutPrefix(receipt, receiptPrefix)

@@ -1,8 +1,8 @@
 package api
 
 import (
+	"cmp"
 	"context"
-	"time"
 
 	"github.com/oapi-codegen/runtime/types"
 
@@ -13,15 +13,8 @@ import (
 
 func (s *server) GetAnalysis(c context.Context, request oapi.GetAnalysisRequestObject) (oapi.GetAnalysisResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	sport, today := track.ModeRun, time.Time{}
-	if request.Params.Sport != nil {
-		sport = track.Mode(*request.Params.Sport)
-	}
-	if request.Params.Today != nil {
-		today = request.Params.Today.Time
-	}
-
-	result, err := s.Analysis.GetAnalysis(ctx, user, sport, today)
+	sport := cmp.Or(track.Mode(getOrZero(request.Params.Sport)), track.ModeRun)
+	result, err := s.Analysis.GetAnalysis(ctx, user, sport, getOrZero(request.Params.Today).Time)
 	if err != nil {
 		return nil, err
 	}
