@@ -718,6 +718,63 @@ paths:
                 $ref: "#/components/schemas/EventPage"
         default:
           $ref: "#/components/responses/ErrorResponse"
+  /goals/{weekStart}:
+    parameters:
+      - $ref: "#/components/parameters/GoalWeekStart"
+    get:
+      operationId: getGoal
+      summary: Get the targets and the progress of a week
+      tags:
+        - Goals
+      responses:
+        "200":
+          description: The week's goal. Both targets are null when the user has set none.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Goal"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    put:
+      operationId: setGoalTargets
+      summary: Set or clear the targets from a week on
+      description: Idempotent. The targets apply until a later week that has its own.
+        The week lies between the year 2000 and next week.
+      tags:
+        - Goals
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/GoalTargets"
+      responses:
+        "200":
+          description: The week's goal. Both targets are null when the user has set none.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Goal"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /goals/{weekStart}/celebrations:
+    post:
+      operationId: claimGoalCelebrations
+      summary: Claim the week's pending celebrations
+      description: Each kind is granted once a week, to one request.
+      tags:
+        - Goals
+      parameters:
+        - $ref: "#/components/parameters/GoalWeekStart"
+      responses:
+        "200":
+          description: The celebrations that this device is to play.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/GoalCelebrations"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /healthz:
     get:
       operationId: getHealth
@@ -889,6 +946,87 @@ paths:
       responses:
         "204":
           description: The token is registered.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /plans:
+    get:
+      operationId: listPlans
+      summary: List the user's planned runs, earliest first
+      description: The socket message `plan.changed` tells the user's devices to list
+        them again.
+      tags:
+        - Plans
+      parameters:
+        - name: from
+          in: query
+          description: The inclusive lower bound of `startAt`.
+          schema:
+            type: string
+            format: date-time
+        - name: before
+          in: query
+          description: The exclusive upper bound of `startAt`.
+          schema:
+            type: string
+            format: date-time
+        - $ref: "#/components/parameters/Cursor"
+        - $ref: "#/components/parameters/Limit"
+      responses:
+        "200":
+          description: A page of planned runs.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlannedRunPage"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /plans/{id}:
+    parameters:
+      - $ref: "#/components/parameters/Id"
+    get:
+      operationId: getPlan
+      summary: Get a planned run
+      tags:
+        - Plans
+      responses:
+        "200":
+          description: The planned run.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlannedRun"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    put:
+      operationId: savePlan
+      summary: Create or replace a planned run under an ID chosen by the phone
+      description: Idempotent. Fails with 403 `plan_limit_reached` past 10,000 plans.
+      tags:
+        - Plans
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlannedRunInput"
+      responses:
+        "200":
+          description: The planned run.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PlannedRun"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+    delete:
+      operationId: deletePlan
+      summary: Delete a planned run
+      description: Idempotent. Its session is kept.
+      tags:
+        - Plans
+      responses:
+        "204":
+          description: The plan does not exist.
         default:
           $ref: "#/components/responses/ErrorResponse"
   /presence:
@@ -1277,6 +1415,14 @@ components:
       description: For a weekly event, also applies the action to every later occurrence.
       schema:
         type: boolean
+    GoalWeekStart:
+      name: weekStart
+      in: path
+      required: true
+      description: A Monday. Each session belongs to the week of its own local date.
+      schema:
+        type: string
+        format: date
   responses:
     ErrorResponse:
       description: The request failed. A 429 response has a `Retry-After` header.
@@ -2188,6 +2334,133 @@ components:
         eventId:
           type: string
           format: uuid
+    GoalKind:
+      type: string
+      enum:
+        - distance
+        - pace
+    GoalTargets:
+      type: object
+      additionalProperties: false
+      required:
+        - distanceTargetM
+        - paceTargetSPerKm
+      properties:
+        distanceTargetM:
+          type: number
+          format: double
+          minimum: 1000
+          maximum: 5000000
+          nullable: true
+        paceTargetSPerKm:
+          type: number
+          format: double
+          minimum: 120
+          maximum: 1200
+          nullable: true
+    Goal:
+      type: object
+      required:
+        - weekStart
+        - distanceTargetM
+        - paceTargetSPerKm
+        - celebratedDistance
+        - celebratedPace
+        - pendingCelebrations
+        - distanceM
+        - paceSPerKm
+        - sessions
+        - previousWeeks
+      properties:
+        weekStart:
+          type: string
+          format: date
+        distanceTargetM:
+          type: number
+          format: double
+          nullable: true
+        paceTargetSPerKm:
+          type: number
+          format: double
+          nullable: true
+        celebratedDistance:
+          type: boolean
+        celebratedPace:
+          type: boolean
+        pendingCelebrations:
+          type: array
+          description: What a claim would grant now.
+          items:
+            $ref: "#/components/schemas/GoalKind"
+        distanceM:
+          type: number
+          format: double
+        paceSPerKm:
+          type: number
+          format: double
+          nullable: true
+          description: The time of the week's run segments over their distance.
+        sessions:
+          type: array
+          description: The terms of the totals, which lets a phone add what it has not
+            uploaded.
+          items:
+            $ref: "#/components/schemas/GoalSession"
+        previousWeeks:
+          type: array
+          description: The 7 weeks before this one, oldest first.
+          items:
+            $ref: "#/components/schemas/GoalWeekResult"
+    GoalSession:
+      type: object
+      required:
+        - id
+        - localDate
+        - distanceM
+        - runDistanceM
+        - runTimeS
+      properties:
+        id:
+          type: string
+          format: uuid
+        localDate:
+          type: string
+          format: date
+        distanceM:
+          type: number
+          format: double
+        runDistanceM:
+          type: number
+          format: double
+        runTimeS:
+          type: number
+          format: double
+    GoalWeekResult:
+      type: object
+      required:
+        - weekStart
+        - distanceM
+        - distanceTargetM
+      properties:
+        weekStart:
+          type: string
+          format: date
+        distanceM:
+          type: number
+          format: double
+        distanceTargetM:
+          type: number
+          format: double
+          nullable: true
+    GoalCelebrations:
+      type: object
+      required:
+        - kinds
+      properties:
+        kinds:
+          type: array
+          items:
+            $ref: "#/components/schemas/GoalKind"
     Health:
       type: object
       required:
@@ -2369,6 +2642,109 @@ components:
           type: string
           minLength: 1
           maxLength: 512
+    PlannedRunStatus:
+      type: string
+      description: A plan is done by a session that was started from it, or else by a
+        session of its sport and local date that covers 80% of its distance.
+        Otherwise it is missed once that date is over.
+      enum:
+        - upcoming
+        - done
+        - missed
+    PlannedRunInput:
+      type: object
+      additionalProperties: false
+      required:
+        - sport
+        - startAt
+        - targetDistanceM
+      properties:
+        title:
+          type: string
+          maxLength: 80
+        sport:
+          $ref: "#/components/schemas/Sport"
+        startAt:
+          type: string
+          format: date-time
+          description: Within 5 years of now. It may have passed while the phone was
+            offline.
+        utcOffsetMinutes:
+          type: integer
+          minimum: -720
+          maximum: 840
+          description: The phone's offset at `startAt`, which gives the local date. 0 by
+            default.
+        targetDistanceM:
+          type: number
+          format: double
+          minimum: 100
+          maximum: 1000000
+        targetPaceSPerKm:
+          type: number
+          format: double
+          minimum: 30
+          maximum: 3600
+          nullable: true
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Stored as null when the route is deleted or hidden from the user.
+    PlannedRun:
+      type: object
+      required:
+        - id
+        - title
+        - sport
+        - startAt
+        - targetDistanceM
+        - targetPaceSPerKm
+        - routeId
+        - status
+        - sessionId
+      properties:
+        id:
+          type: string
+          format: uuid
+        title:
+          type: string
+        sport:
+          $ref: "#/components/schemas/Sport"
+        startAt:
+          type: string
+          format: date-time
+        targetDistanceM:
+          type: number
+          format: double
+        targetPaceSPerKm:
+          type: number
+          format: double
+          nullable: true
+        routeId:
+          type: string
+          format: uuid
+          nullable: true
+        status:
+          $ref: "#/components/schemas/PlannedRunStatus"
+        sessionId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The session that completed the plan.
+    PlannedRunPage:
+      type: object
+      required:
+        - items
+        - nextCursor
+      properties:
+        items:
+          type: array
+          items:
+            $ref: "#/components/schemas/PlannedRun"
+        nextCursor:
+          type: string
+          nullable: true
     LivePosition:
       type: object
       required:

@@ -2,7 +2,10 @@ import { startCrewSync } from './crews/crewSync';
 import { startPresenceSync } from './crews/presenceCache';
 import { startPresenceSender } from './crews/presenceSender';
 import { startEventSync } from './events';
+import { startGoalSync } from './goals/goalCache';
 import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
+import { startPlanSync } from './plans/planCache';
+import { startPlanReminders } from './plans/planReminders';
 import { startProfileSync } from './profile';
 import { startSessionUploads } from './sessions/sessionUploads';
 import { startEntitlementSync } from './subscription';
@@ -20,7 +23,10 @@ export const accountTasks = [
   startCrewSync,
   startEntitlementSync,
   startEventSync,
+  startGoalSync,
   startInboxSync,
+  startPlanReminders,
+  startPlanSync,
   startPresenceSender,
   startPresenceSync,
   startProfileSync,

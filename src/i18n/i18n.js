@@ -7,9 +7,11 @@ import crews from './en/crews.json';
 import errors from './en/errors.json';
 import events from './en/events.json';
 import feed from './en/feed.json';
+import goals from './en/goals.json';
 import history from './en/history.json';
 import location from './en/location.json';
 import notifications from './en/notifications.json';
+import plans from './en/plans.json';
 import premium from './en/premium.json';
 import privacy from './en/privacy.json';
 import profile from './en/profile.json';
@@ -29,9 +31,11 @@ const en = {
   errors,
   events,
   feed,
+  goals,
   history,
   location,
   notifications,
+  plans,
   premium,
   privacy,
   profile,

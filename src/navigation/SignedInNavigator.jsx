@@ -1,6 +1,7 @@
 import { useMe } from '../data/hooks/profile';
 import { UnitsContext } from '../format/useUnitFormat';
 import { OpenLinkContext } from '../openLinkContext';
+import { GoalCelebration } from '../screens/Goals/GoalCelebration';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { LimitToast } from '../screens/Record/LimitToast';
 import { RecoveryPrompt } from '../screens/Record/RecoveryPrompt';
@@ -24,6 +25,7 @@ export function SignedInNavigator({ linkStore }) {
           <RejectedWriteToast />
           <RecoveryPrompt />
           <LimitToast />
+          <GoalCelebration />
         </RootStack>
       </OpenLinkContext>
     </UnitsContext>

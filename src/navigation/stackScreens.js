@@ -9,10 +9,13 @@ import { CrewMembersScreen } from '../screens/CrewMembers/CrewMembersScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EventDetailScreen } from '../screens/EventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/EventEditor/EventEditorScreen';
+import { GoalEditorScreen } from '../screens/GoalEditor/GoalEditorScreen';
 import { JoinCrewScreen } from '../screens/JoinCrew/JoinCrewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
+import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
+import { PlanEditorScreen } from '../screens/PlanEditor/PlanEditorScreen';
 import { PrivacyZoneScreen } from '../screens/PrivacyZone/PrivacyZoneScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummary/SessionSummaryScreen';
@@ -35,10 +38,13 @@ export const stackScreens = {
   EditProfile: { component: EditProfileScreen, isModal: true },
   EventDetail: { component: EventDetailScreen, path: 'events/:eventId' },
   EventEditor: { component: EventEditorScreen, isModal: true },
+  GoalEditor: { component: GoalEditorScreen, isModal: true },
   JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
   Paywall: { component: PaywallScreen, isModal: true },
   PersonalBests: { component: PersonalBestsScreen },
+  PlanDetail: { component: PlanDetailScreen, path: 'plans/:planId' },
+  PlanEditor: { component: PlanEditorScreen, isModal: true },
   PrivacyZone: { component: PrivacyZoneScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
   SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },

@@ -20,7 +20,7 @@ import { createRecordStorage } from './recordStorage';
  * @property {number} movingTimeS
  * @property {number} elapsedTimeS
  * @property {number} elevGainM
- * @property {{ mode: string, startS: number, endS: number, distanceM: number }[]} segments
+ * @property {import('../track/segments').Segment[]} segments
  * @property {string[]} polylines Encoded and simplified.
  * @property {number} pointCount
  */
@@ -38,7 +38,7 @@ function summarizeTrack(track, startTimeMs) {
     movingTimeS: track.movingTimeS,
     elapsedTimeS: track.elapsedTimeS,
     elevGainM: track.elevGainM,
-    segments: track.segments.map(({ movingTimeS, ...segment }) => segment),
+    segments: track.segments,
     polylines: getSimplifiedLines(track.points).map(encodePolyline),
     pointCount,
   };

@@ -26,7 +26,7 @@ test('a summary survives a restart', async () => {
     endedAt: '2026-03-02T07:20:00.000Z',
     timeZone: 'Europe/Rome',
     distanceM: 3600,
-    segments: [{ mode: 'run', startS: 0, endS: 1200, distanceM: 3600 }],
+    segments: [{ mode: 'run', startS: 0, endS: 1200, distanceM: 3600, movingTimeS: 1200 }],
   });
 });
 

@@ -40,6 +40,8 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 		s.seedCrews,
 		s.seedSessions,
 		s.seedEvents,
+		s.seedGoals,
+		s.seedPlans,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {

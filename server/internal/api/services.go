@@ -7,8 +7,10 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
+	"paceflock/server/internal/plan"
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
@@ -24,7 +26,9 @@ type Services struct {
 	Badges        *badge.Service
 	Crews         *crew.Service
 	Events        *event.Service
+	Goals         *goal.Service
 	Media         *media.Service
+	Plans         *plan.Service
 	Presence      *presence.Service
 	Notifications *notification.Service
 	Privacy       *privacy.Service

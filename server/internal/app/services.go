@@ -8,9 +8,11 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/notification"
+	"paceflock/server/internal/plan"
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
@@ -54,5 +56,9 @@ func (a *App) buildServices() api.Services {
 	s.Badges = badge.NewService(a.DB)
 	s.Sessions.AddHook(badge.HandleSessionChange)
 	s.Analysis = analysis.NewService(a.DB, a.Clock)
+	s.Goals = &goal.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub}
+	s.Sessions.AddHook(s.Goals.HandleSessionChange)
+	s.Plans = &plan.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub}
+	s.Sessions.AddHook(s.Plans.HandleSessionChange)
 	return s
 }

@@ -1,3 +1,5 @@
+import { goalWrites } from '../writes/goals';
+import { planWrites } from '../writes/plans';
 import { profileWrites } from '../writes/profile';
 import { sessionWrites } from '../writes/sessions';
 import { subscriptionWrites } from '../writes/subscription';
@@ -8,6 +10,8 @@ import { subscriptionWrites } from '../writes/subscription';
  * @type {Record<string, import('./writeQueue').WriteHandler>}
  */
 export const writeHandlers = {
+  ...goalWrites,
+  ...planWrites,
   ...profileWrites,
   ...sessionWrites,
   ...subscriptionWrites,

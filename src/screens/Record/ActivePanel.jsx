@@ -3,11 +3,13 @@ import { Notice } from '../../components/Notice';
 import { SportPicker } from '../../components/SportPicker';
 import { StatRow } from '../../components/StatRow';
 import { useAccount } from '../../data/accountContext';
+import { usePlan } from '../../data/hooks/plans';
 import { useMovingTimeS, useRecorderState } from '../../data/hooks/recorder';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { getCurrentPaceSPerKm, getDisplayStatus } from '../../recording/recorderState';
 import { AveragePace } from './AveragePace';
 import { LiveDistance } from './LiveDistance';
+import { LiveDistanceTargets, LivePaceGap } from './LiveTargets';
 import { RecordPanel } from './RecordPanel';
 import { SessionControls } from './SessionControls';
 import { SplitProgress } from './SplitProgress';
@@ -18,12 +20,13 @@ export function ActivePanel({ permission }) {
   const { getTimeStat, getPaceStat, getElevationStat } = useUnitFormat();
   const state = useRecorderState();
   const movingTimeS = useMovingTimeS();
+  const plan = usePlan(state.details.plannedRunId).data;
 
   return (
     <RecordPanel footer={<SessionControls canResume={permission.isGranted} />}>
       {state.hasWriteError && <Notice color="danger" message={t('record.writeError')} />}
       <LiveDistance distanceM={state.distanceM} isDimmed={getDisplayStatus(state) !== 'recording'}>
-        <AveragePace />
+        {plan?.targetPaceSPerKm ? <LivePaceGap plan={plan} /> : <AveragePace />}
       </LiveDistance>
       <StatRow
         stats={[
@@ -33,6 +36,7 @@ export function ActivePanel({ permission }) {
         ]}
       />
       <SplitProgress movingTimeS={movingTimeS} />
+      <LiveDistanceTargets plan={plan} />
       <SportPicker value={state.mode} onChange={recorder.setMode} />
     </RecordPanel>
   );

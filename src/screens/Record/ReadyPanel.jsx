@@ -10,6 +10,7 @@ import { useSetting } from '../../data/hooks/settings';
 import { LiveSharingNote } from '../Crews/LiveSharingNote';
 import { BackgroundLocationNotice } from './BackgroundLocationNotice';
 import { FooterNote } from './FooterNote';
+import { PlanRow } from './PlanRow';
 import { RecordPanel } from './RecordPanel';
 import { StartButton } from './StartButton';
 
@@ -36,6 +37,7 @@ export function ReadyPanel({ mode, details, permission }) {
       <BackgroundLocationNotice permission={permission} />
       {!permission.isMissing && (
         <View>
+          <PlanRow planId={details.plannedRunId} />
           <ToggleRow
             icon={CirclePause}
             title={t('record.autoPause')}

@@ -1,7 +1,9 @@
 import { PaneScreen } from '../../components/PaneScreen';
+import { GoalsPane } from '../Goals/GoalsPane';
 import { HistoryPane } from '../History/HistoryPane';
+import { PlannerPane } from '../Planner/PlannerPane';
 
-const PANES = { history: HistoryPane };
+const PANES = { history: HistoryPane, goals: GoalsPane, planner: PlannerPane };
 
 export function TrainingScreen() {
   return <PaneScreen panes={PANES} />;

@@ -1,0 +1,96 @@
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { getWeekStart } from '../../format/dates';
+import { getAveragePaceSPerKm } from '../../track/pace';
+import {
+  applySessionWrites,
+  deduplicateSessions,
+  fromLocalSummary,
+  isSessionWrite,
+} from '../sessions/sessionView';
+
+/**
+ * @typedef {import('../api/schema').components['schemas']['Goal']} StoredGoal
+ * @typedef {StoredGoal & { dailyDistancesM: number[], isDistanceMet: boolean, isPaceMet: boolean }} Goal
+ */
+
+export const DAYS_PER_WEEK = 7;
+/** Keeps a floating-point error in a sum from failing a target that is met exactly. */
+export const TOLERANCE = 1e-6;
+
+function sumField(items, name) {
+  return items.reduce((sum, item) => sum + item[name], 0);
+}
+
+/** What `session`, which has segments, adds to its week. */
+export function toGoalSession({ id, localDate, distanceM, segments }) {
+  const runSegments = segments.filter(({ mode }) => mode === 'run');
+  return {
+    id,
+    localDate,
+    distanceM,
+    runDistanceM: sumField(runSegments, 'distanceM'),
+    runTimeS: sumField(runSegments, 'movingTimeS'),
+  };
+}
+
+/** 0 for Monday, 6 for Sunday. */
+export function getDayIndex(date) {
+  return getISODay(date) - 1;
+}
+
+function isTargetWrite({ type, error }) {
+  return type === 'setGoalTargets' && !error;
+}
+
+export function isGoalWrite(write) {
+  return isTargetWrite(write) || isSessionWrite(write);
+}
+
+function listSessions(storedGoal, localSummaries, sessionWrites) {
+  const localSessions = localSummaries
+    .map(fromLocalSummary)
+    .filter(({ localDate }) => getWeekStart(localDate) === storedGoal.weekStart);
+  return (
+    deduplicateSessions([...storedGoal.sessions, ...localSessions])
+      .map((session) => applySessionWrites(session, sessionWrites))
+      .filter(Boolean)
+      // Only a local session and one with an unsent trim have segments.
+      .map((session) => (session.segments ? toGoalSession(session) : session))
+  );
+}
+
+/** @returns {Goal} `storedGoal` as it will be once the phone has sent its sessions and writes. */
+export function buildGoalView({ storedGoal, localSummaries, writes }) {
+  const targetWrite = writes.findLast(
+    (write) => isTargetWrite(write) && write.payload.weekStart <= storedGoal.weekStart,
+  );
+  const { distanceTargetM, paceTargetSPerKm } = targetWrite?.payload.targets ?? storedGoal;
+  const sessions = listSessions(storedGoal, localSummaries, writes.filter(isSessionWrite));
+  const distanceM = sumField(sessions, 'distanceM');
+  const paceSPerKm = getAveragePaceSPerKm({
+    distanceM: sumField(sessions, 'runDistanceM'),
+    movingTimeS: sumField(sessions, 'runTimeS'),
+  });
+  const dailyDistancesM = Array(DAYS_PER_WEEK).fill(0);
+  for (const session of sessions) {
+    dailyDistancesM[getDayIndex(parseISO(session.localDate))] += session.distanceM;
+  }
+
+  return {
+    ...storedGoal,
+    distanceTargetM,
+    paceTargetSPerKm,
+    sessions,
+    distanceM,
+    paceSPerKm,
+    dailyDistancesM,
+    isDistanceMet: isDistanceMet({ distanceM, distanceTargetM }),
+    isPaceMet:
+      Boolean(paceTargetSPerKm && paceSPerKm) && paceSPerKm <= paceTargetSPerKm + TOLERANCE,
+  };
+}
+
+export function isDistanceMet({ distanceM, distanceTargetM }) {
+  return distanceTargetM !== null && distanceM >= distanceTargetM - TOLERANCE;
+}

@@ -1,0 +1,159 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Chip, ChipRow } from '../../components/Chip';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DistanceField } from '../../components/form/DistanceField';
+import { FormField } from '../../components/form/FormField';
+import { PaceField } from '../../components/form/PaceField';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { useSubmit } from '../../components/form/useSubmit';
+import { Headline } from '../../components/Headline';
+import { ErrorNotice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { TextButton } from '../../components/TextButton';
+import { getDistanceRules } from '../../data/api/fieldRules';
+import { useGoal, useGoalActions } from '../../data/hooks/goals';
+import { useUnitFormat } from '../../format/useUnitFormat';
+import { getRecentAverageM, listDistanceSuggestionsM } from './distanceSuggestions';
+
+const NO_TARGETS = { distanceTargetM: null, paceTargetSPerKm: null };
+
+function DistanceTargetCard({ form, previousWeeks }) {
+  const { t } = useTranslation();
+  const unitFormat = useUnitFormat();
+  const averageM = getRecentAverageM(previousWeeks);
+  const distanceTargetM = form.watch('distanceTargetM');
+  const averageText =
+    averageM > 0 &&
+    t('goals.editor.average', { distance: unitFormat.formatShortDistance(averageM) });
+
+  return (
+    <Card>
+      <FormField
+        as={DistanceField}
+        control={form.control}
+        name="distanceTargetM"
+        rules={getDistanceRules('GoalTargets', 'distanceTargetM', {
+          unitFormat,
+          isRequired: false,
+        })}
+        label={t('goals.distance.title')}
+        placeholder={t('goals.editor.noTarget')}
+        hint={[t('goals.editor.distanceHint'), averageText].filter(Boolean).join(' ')}
+      />
+      <ChipRow>
+        {listDistanceSuggestionsM(averageM, unitFormat.unitLengthM).map((distanceM) => (
+          <Chip
+            key={distanceM}
+            title={unitFormat.formatShortDistance(distanceM)}
+            isSelected={distanceM === distanceTargetM}
+            onPress={() =>
+              form.setValue('distanceTargetM', distanceM, {
+                shouldDirty: true,
+                shouldValidate: true,
+              })
+            }
+          />
+        ))}
+      </ChipRow>
+    </Card>
+  );
+}
+
+function ClearTargetsButton({ onConfirmed }) {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  const [isConfirmed, setIsConfirmed] = useState(false);
+
+  function openSheet() {
+    setIsConfirmed(false);
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      <TextButton title={t('goals.editor.clear')} icon={Trash} color="danger" onPress={openSheet} />
+      <ConfirmSheet
+        isOpen={isOpen}
+        title={t('goals.editor.clearTitle')}
+        message={t('goals.editor.clearMessage')}
+        confirmTitle={t('common.clear')}
+        onConfirm={() => setIsConfirmed(true)}
+        onClose={() => setIsOpen(false)}
+        onClosed={isConfirmed ? onConfirmed : undefined}
+      />
+    </>
+  );
+}
+
+function GoalForm({ goal: { weekStart, distanceTargetM, paceTargetSPerKm, previousWeeks } }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { setTargets } = useGoalActions();
+  const form = useForm({ defaultValues: { distanceTargetM, paceTargetSPerKm } });
+  const { submit, error, isSubmitting } = useSubmit(form, async (targets) => {
+    await setTargets(weekStart, targets);
+    navigation.goBack();
+  });
+
+  function clearTargets() {
+    form.reset(NO_TARGETS);
+    submit();
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button title={t('goals.editor.save')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <ScreenHeader isModal title={t('goals.editor.title')} />
+      <ScrollContent gap={12}>
+        <Headline i18nKey="goals.editor.headline" />
+        <Text color="muted">{t('goals.editor.message')}</Text>
+        <DistanceTargetCard form={form} previousWeeks={previousWeeks} />
+        <Card>
+          <FormField
+            as={PaceField}
+            control={form.control}
+            name="paceTargetSPerKm"
+            sport="run"
+            label={t('goals.pace.title')}
+            placeholder={t('goals.editor.noTarget')}
+            hint={t('goals.editor.paceHint')}
+          />
+        </Card>
+        {Boolean(distanceTargetM || paceTargetSPerKm) && (
+          <ClearTargetsButton onConfirmed={clearTargets} />
+        )}
+      </ScrollContent>
+      <UnsavedChangesGuard control={form.control} />
+    </Screen>
+  );
+}
+
+export function GoalEditorScreen() {
+  const query = useGoal();
+  if (query.data) return <GoalForm goal={query.data} />;
+  return (
+    <Screen>
+      <ScreenHeader isModal />
+      <ScrollContent>
+        <QueryView query={query} skeleton={<Skeleton height={140} count={2} />} />
+      </ScrollContent>
+    </Screen>
+  );
+}

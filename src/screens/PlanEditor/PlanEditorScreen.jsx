@@ -1,0 +1,124 @@
+import { useNavigation } from '@react-navigation/native';
+import Bell from 'lucide-react-native/icons/bell';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { DateTimeField } from '../../components/form/DateTimeField';
+import { FormField } from '../../components/form/FormField';
+import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
+import { useSubmit } from '../../components/form/useSubmit';
+import { ErrorNotice, Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SectionHeader } from '../../components/SectionHeader';
+import { showToast } from '../../components/toast';
+import { getTextRules } from '../../data/api/fieldRules';
+import { useNow } from '../../data/hooks/clock';
+import { usePlanActions } from '../../data/hooks/plans';
+import { getReminderTime } from '../../data/plans/planReminders';
+import { formatTime } from '../../format/dates';
+import { usePlatform } from '../../platformContext';
+import { EffortFields } from '../EventEditor/EffortFields';
+import { PlanLoader } from '../Planner/PlanLoader';
+import {
+  getCopiedPlanValues,
+  getNewPlanValues,
+  getStoredPlanValues,
+  toPlanFields,
+  validateStart,
+} from './planForm';
+
+function ReminderNotice({ startAt, now }) {
+  const { t } = useTranslation();
+  const reminderTime = getReminderTime(startAt);
+  if (startAt <= now) return null;
+  if (reminderTime <= now) return <Notice icon={BellOff} message={t('plans.reminder.tooSoon')} />;
+  return (
+    <Notice
+      icon={Bell}
+      color="accent"
+      message={t('plans.reminder.scheduled', { time: formatTime(reminderTime) })}
+    />
+  );
+}
+
+/** Edits `plan`, or creates one when that is undefined. */
+function PlanForm({ plan, defaultValues }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { notifications } = usePlatform();
+  const { savePlan } = usePlanActions();
+  const now = useNow();
+  const form = useForm({ defaultValues });
+  const [sport, startAt] = form.watch(['sport', 'startAt']);
+
+  const { submit, error, isSubmitting } = useSubmit(form, async (values) => {
+    // iOS drops a notification that is scheduled before the user has allowed them.
+    const isReminderBlocked =
+      getReminderTime(values.startAt) > now &&
+      !(await notifications.requestPermission().catch(console.warn));
+    await savePlan(toPlanFields(values), plan?.id);
+    navigation.goBack();
+    showToast(t(isReminderBlocked ? 'plans.reminder.denied' : 'plans.editor.saved'));
+  });
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button title={t('plans.editor.save')} isLoading={isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <ScreenHeader
+        isModal
+        title={t(plan ? 'plans.editor.editTitle' : `plans.editor.createTitles.${sport}`)}
+      />
+      <ScrollContent>
+        <EffortFields form={form} />
+        <FormField
+          control={form.control}
+          name="title"
+          rules={getTextRules('PlannedRunInput', 'title')}
+          label={t('plans.editor.title')}
+          placeholder={t('plans.editor.titlePlaceholder')}
+          returnKeyType="done"
+        />
+        <SectionHeader title={t('plans.editor.when')} />
+        <FormField
+          as={DateTimeField}
+          control={form.control}
+          name="startAt"
+          rules={{
+            validate: (value) => validateStart(value, { now, storedStartAt: plan?.startAt }),
+          }}
+          minimumDate={now}
+        />
+        <ReminderNotice startAt={startAt} now={now} />
+      </ScrollContent>
+      <UnsavedChangesGuard control={form.control} />
+    </Screen>
+  );
+}
+
+/** Takes `{ date }` for a new plan, `{ planId }` to edit one, or `{ planId, isCopy }` to repeat it. */
+export function PlanEditorScreen({ route }) {
+  const { date, planId, isCopy } = route.params;
+  const now = useNow();
+  if (!planId) return <PlanForm defaultValues={getNewPlanValues(date, now)} />;
+  return (
+    // What the user typed is kept if another device deletes the plan meanwhile.
+    <PlanLoader planId={planId} isRetained>
+      {(plan) =>
+        isCopy ? (
+          <PlanForm defaultValues={getCopiedPlanValues(plan, now)} />
+        ) : (
+          <PlanForm plan={plan} defaultValues={getStoredPlanValues(plan)} />
+        )
+      }
+    </PlanLoader>
+  );
+}
