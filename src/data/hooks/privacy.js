@@ -8,6 +8,7 @@ import { useApiQuery, usePagedQuery } from '../queries/useApiQuery';
 function useHideableQuery(endpoint, queryOptions) {
   const { api } = useAccount();
   return useApiQuery(queryKeys.athletes, endpoint, {
+    staleTime: 0,
     queryFn: () =>
       api.get(endpoint).catch((error) => {
         if (error.code !== 'not_found') throw error;
