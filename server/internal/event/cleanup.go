@@ -48,12 +48,12 @@ func (s *Service) HandleCrewDeletion(tx *gorm.DB, crewID uuid.UUID) error {
 // HandleAccountDeletion cancels the user's events with notice and frees their places. It must run
 // before the user leaves their crews, which would pass their group runs to the crews' owners.
 func (s *Service) HandleAccountDeletion(tx *gorm.DB, userID uuid.UUID) error {
+	if err := tx.Where("host_id = ?", userID).Delete(&model.EventSeries{}).Error; err != nil {
+		return fmt.Errorf("delete hosted series: %w", err)
+	}
 	events, err := s.listUpcoming(tx.Where("host_id = ?", userID))
 	if err != nil {
 		return err
-	}
-	if err := tx.Where("host_id = ?", userID).Delete(&model.EventSeries{}).Error; err != nil {
-		return fmt.Errorf("delete hosted series: %w", err)
 	}
 	if err := tx.Where("user_id = ?", userID).Delete(&model.Rsvp{}).Error; err != nil {
 		return fmt.Errorf("delete RSVPs: %w", err)

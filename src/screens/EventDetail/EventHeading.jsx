@@ -3,9 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatDay, formatTime } from '../../format/dates';
-import { formatNumber } from '../../format/numbers';
+import { formatDuration } from '../../format/numbers';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
+
+const MAX_HEADLINE_LENGTH = 32;
 
 /** What the event is, when it starts, its targets and its description. */
 export function EventHeading({ event }) {
@@ -15,9 +17,9 @@ export function EventHeading({ event }) {
   const isCancelled = event.status === 'cancelled';
 
   const paceStat = unitFormat.getPaceStat(targetPaceSPerKm, sport);
-  const durationMin = ((targetDistanceM / 1000) * targetPaceSPerKm) / 60;
+  const durationMin = Math.ceil(((targetDistanceM / 1000) * targetPaceSPerKm) / 60);
   const paceStats = targetPaceSPerKm
-    ? [paceStat, { label: t('events.detail.duration'), value: formatNumber(durationMin) }]
+    ? [paceStat, { label: t('events.detail.duration'), value: formatDuration(durationMin * 60) }]
     : [{ ...paceStat, value: t('events.detail.anyPace') }];
 
   return (
@@ -34,7 +36,10 @@ export function EventHeading({ event }) {
             formatTime(startAt),
           )}
         </Text>
-        <Text role="heading" variant="headline">
+        <Text
+          role="heading"
+          variant={event.title.length > MAX_HEADLINE_LENGTH ? 'title' : 'headline'}
+        >
           {event.title}
         </Text>
       </View>

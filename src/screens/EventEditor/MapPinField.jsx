@@ -12,6 +12,7 @@ import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentLocation } from '../../data/hooks/location';
 import { useMe } from '../../data/hooks/profile';
+import { usePlatform } from '../../platformContext';
 import { radii, spacing } from '../../theme/metrics';
 import { getDistanceM } from '../../track/geometry';
 import { MeetingPointMap } from '../Events/MeetingPointMap';
@@ -20,6 +21,7 @@ import { MeetingPointSheet } from '../Events/MeetingPointSheet';
 /** A coordinate chosen on a map. It starts empty, because the user's position is often their home. */
 export function MapPinField({ value, onChange, error }) {
   const { t } = useTranslation();
+  const { location } = usePlatform();
   const { privacyZone } = useMe();
   const { position, searchCenter, requestAccess } = useCurrentLocation();
   // While the sheet is open: the unconfirmed pin, and the center that the camera was last sent to.
@@ -32,9 +34,11 @@ export function MapPinField({ value, onChange, error }) {
     setDraft({ point: value, center: value });
   }
 
-  function movePinToPosition() {
-    if (position) setDraft({ point: position, center: position });
-    else requestAccess();
+  async function movePinToPosition() {
+    if (!position) return requestAccess();
+    // `position` is rounded, which is too coarse for a pin unless the signal is lost.
+    const { lat, lng } = await location.getCurrentFix().catch(() => position);
+    setDraft((openDraft) => openDraft && { point: { lat, lng }, center: { lat, lng } });
   }
 
   function confirmDraft() {

@@ -9,6 +9,7 @@ import { formatDistanceAway, formatLaterMonth } from './eventText';
 
 export const EVENT_ROW_HEIGHT = 65;
 
+const MAX_DETAIL_COUNT = 3;
 const TAG_COLORS = { cancelled: 'danger', started: 'accent', going: 'success', full: 'warning' };
 
 function getTagName(event) {
@@ -18,25 +19,36 @@ function getTagName(event) {
   return getRemainingCapacity(event) === 0 ? 'full' : null;
 }
 
+/** Joins the first details, with no-break spaces so that a line wraps only between two of them. */
+function formatEventDetails(details) {
+  const shownDetails = details.filter(Boolean).slice(0, MAX_DETAIL_COUNT);
+  return joinDetails(...shownDetails.map((detail) => detail.replaceAll(' ', '\u00A0')));
+}
+
 /** With the user's `position`, it shows how far away the event is instead of how long it is. */
 export function EventRow({ event, position, ...rowProps }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
   const tagName = getTagName(event);
   const isScheduled = event.status === 'scheduled';
+  const distanceAway = formatDistanceAway(event, position, unitFormat);
+  const hasRoomForCount = !(tagName && distanceAway);
+  const details = [
+    event.sport !== 'run' && t(`common.sports.${event.sport}`),
+    formatLaterMonth(event.startAt),
+    formatTime(event.startAt),
+    distanceAway ?? unitFormat.formatShortDistance(event.targetDistanceM),
+    isScheduled &&
+      hasRoomForCount &&
+      event.goingCount > 0 &&
+      t('events.goingCount', { count: event.goingCount }),
+  ];
   return (
     <AgendaRow
       date={event.startAt}
       sport={event.sport}
       title={event.title}
-      subtitle={joinDetails(
-        event.sport !== 'run' && t(`common.sports.${event.sport}`),
-        formatLaterMonth(event.startAt),
-        formatTime(event.startAt),
-        formatDistanceAway(event, position, unitFormat) ??
-          unitFormat.formatShortDistance(event.targetDistanceM),
-        isScheduled && event.goingCount > 0 && t('events.goingCount', { count: event.goingCount }),
-      )}
+      subtitle={formatEventDetails(details)}
       trailing={tagName && <Tag title={t(`events.tags.${tagName}`)} color={TAG_COLORS[tagName]} />}
       isPast={!isScheduled}
       {...rowProps}

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { PositionMarker } from '../../components/map/markers';
 import { TrackMap } from '../../components/map/TrackMap';
 import { Tag } from '../../components/Tag';
@@ -15,7 +15,8 @@ import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
 import { getBounds, offsetCoordinate } from '../../track/geometry';
 import { DayMarker } from './DayMarker';
 
-export const MAP_HEIGHT = 244;
+const MAP_HEIGHT_FRACTION = 0.29;
+const MIN_MAP_HEIGHT = 176;
 const MAP_PADDING = { top: 76, right: 32, bottom: 16, left: 32 };
 // Keeps streets around a lone pin in view.
 const POINT_MARGIN_M = 300;
@@ -29,9 +30,14 @@ function getMapBounds(points) {
   );
 }
 
+export function useMapHeight() {
+  return Math.max(useWindowDimensions().height * MAP_HEIGHT_FRACTION, MIN_MAP_HEIGHT);
+}
+
 /** A pin for each of `events`. The selected event also gets a button that opens it. */
 export function EventsMap({ events, position, caption, selectedId, onSelect, onOpen }) {
   const { t } = useTranslation();
+  const height = useMapHeight();
   const selectedEvent = events.find(({ id }) => id === selectedId);
   // A refetch that moves no pin must not reset a camera that the user has moved.
   const pointsKey = JSON.stringify([position, ...events.map(getMeetingPoint)].filter(Boolean));
@@ -60,7 +66,7 @@ export function EventsMap({ events, position, caption, selectedId, onSelect, onO
         bounds={bounds}
         padding={MAP_PADDING}
         markers={markers}
-        style={styles.map}
+        style={{ height }}
       />
       {selectedEvent ? (
         <Touchable
@@ -82,7 +88,6 @@ export function EventsMap({ events, position, caption, selectedId, onSelect, onO
 
 const styles = StyleSheet.create({
   card: { marginHorizontal: -spacing.sm, borderRadius: radii.map, overflow: 'hidden' },
-  map: { height: MAP_HEIGHT },
   overlay: { position: 'absolute', top: spacing.md, right: spacing.lg },
   callout: {
     flexDirection: 'row',

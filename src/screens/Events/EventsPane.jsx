@@ -18,7 +18,7 @@ import { useUnitFormat } from '../../format/useUnitFormat';
 import { radii, spacing } from '../../theme/metrics';
 import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
 import { EventsHeadline } from './EventsHeadline';
-import { EventsMap, MAP_HEIGHT } from './EventsMap';
+import { EventsMap, useMapHeight } from './EventsMap';
 
 const NEARBY_RADIUS_M = 25_000;
 
@@ -30,6 +30,7 @@ export function EventsPane() {
   const [listName, setListName] = useState('nearby');
   const [selectedId, setSelectedId] = useState(null);
   const distance = useUnitFormat().formatShortDistance(NEARBY_RADIUS_M);
+  const mapHeight = useMapHeight();
   const query = queries[listName];
   const isNearby = listName === 'nearby';
 
@@ -92,7 +93,7 @@ export function EventsPane() {
       onRefresh={() => Promise.all([location.refetch(), query.isEnabled && query.refetch()])}
       skeleton={
         <>
-          <Skeleton height={MAP_HEIGHT} radius={radii.map} />
+          <Skeleton height={mapHeight} radius={radii.map} />
           <Skeleton height={EVENT_ROW_HEIGHT} count={3} />
         </>
       }

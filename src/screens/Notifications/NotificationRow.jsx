@@ -74,8 +74,8 @@ const useStyles = createStylesHook((palette) => ({
   texts: { flex: 1, gap: 2 },
   kindBadge: {
     position: 'absolute',
-    right: -7,
-    bottom: -7,
+    right: -8,
+    bottom: -11,
     padding: 2,
     borderRadius: 9,
     backgroundColor: palette.card,
