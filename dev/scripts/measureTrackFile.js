@@ -1,12 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import { MAX_DURATION_DAYS, MAX_POINT_COUNT, MIN_POINT_COUNT } from '../../src/track/limits';
+import { findTrackError } from '../../src/track/files/buildSessions';
+import { readTrackSource } from '../../src/track/files/readTrackSource';
 import { measureTrack } from '../../src/track/measureTrack';
 import { MODES } from '../../src/track/modes';
-
-const LIMIT_MESSAGES = {
-  points: `track reaches the limit of ${MAX_POINT_COUNT} points`,
-  duration: `track exceeds the limit of ${MAX_DURATION_DAYS} days`,
-};
+import { roundTo } from '../../src/track/points';
 
 function parseJsonTrack(bytes) {
   const { sport = 'run', points } = JSON.parse(new TextDecoder().decode(bytes)) ?? {};
@@ -19,16 +16,51 @@ function parseJsonTrack(bytes) {
   return { mode: sport, fixes: points };
 }
 
-/** Resolves `{ file, distanceM, movingTimeS, elevGainM }`, or `{ file, error }`. */
+function measureJsonTrack(bytes) {
+  const track = measureTrack(parseJsonTrack(bytes));
+  const error = findTrackError(track);
+  if (error) throw error;
+  return track;
+}
+
+/** Resolves the track of each session that the app would import from `bytes`. */
+async function measureImportedTracks(name, bytes) {
+  const items = [];
+  await readTrackSource(
+    { name, readBytes: async ({ offset, length }) => bytes.subarray(offset, offset + length) },
+    { onItem: (item) => items.push(item) },
+  );
+
+  const { fileName, error } = items.find((item) => item.error) ?? {};
+  if (error) throw fileName === name ? error : new Error(`${fileName}: ${error.message}`);
+  const tracks = items.flatMap(({ session }) => (session ? [session.track] : []));
+  if (tracks.length === 0) {
+    const distances = items.map(({ route }) => `${Math.round(route.distanceM)} m`).join(', ');
+    throw new Error(`file has no recorded times; the app offers it as a route (${distances})`);
+  }
+  return tracks;
+}
+
+/**
+ * Resolves `{ file, distanceM, movingTimeS, elevGainM }`, summed over the sessions in the file, or
+ * `{ file, error }`.
+ */
 export async function measureTrackFile(file) {
   try {
-    const track = measureTrack(parseJsonTrack(await readFile(file)));
-    if (track.limit) throw new Error(LIMIT_MESSAGES[track.limit]);
-    if (track.points.length < MIN_POINT_COUNT) {
-      throw new Error(`track has fewer than ${MIN_POINT_COUNT} usable points`);
-    }
-    const { distanceM, movingTimeS, elevGainM } = track;
-    return { file, distanceM, movingTimeS, elevGainM };
+    const bytes = await readFile(file);
+    const isJson = /\.json$/i.test(file) || /^\s*\{/.test(bytes.toString('utf8', 0, 100));
+    const tracks = isJson ? [measureJsonTrack(bytes)] : await measureImportedTracks(file, bytes);
+    const sumTotal = (key) =>
+      roundTo(
+        tracks.reduce((sum, track) => sum + track[key], 0),
+        3,
+      );
+    return {
+      file,
+      distanceM: sumTotal('distanceM'),
+      movingTimeS: sumTotal('movingTimeS'),
+      elevGainM: sumTotal('elevGainM'),
+    };
   } catch (error) {
     return { file, error: error.message };
   }
