@@ -42,6 +42,7 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 		s.seedEvents,
 		s.seedGoals,
 		s.seedPlans,
+		s.seedFeed,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {

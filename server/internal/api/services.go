@@ -7,6 +7,7 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/feed"
 	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/notification"
@@ -27,6 +28,7 @@ type Services struct {
 	Crews         *crew.Service
 	Events        *event.Service
 	Goals         *goal.Service
+	Feed          *feed.Service
 	Media         *media.Service
 	Plans         *plan.Service
 	Presence      *presence.Service

@@ -8,6 +8,7 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/feed"
 	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/model"
@@ -60,5 +61,11 @@ func (a *App) buildServices() api.Services {
 	s.Sessions.AddHook(s.Goals.HandleSessionChange)
 	s.Plans = &plan.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub}
 	s.Sessions.AddHook(s.Plans.HandleSessionChange)
+	s.Feed = &feed.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications}
+	s.Sessions.AddHook(s.Feed.HandleSessionChange)
+	s.Privacy.OnZoneChange(s.Feed.HandleZoneChange)
+	s.Privacy.OnBlockChange(s.Feed.HandleBlockChange)
+	s.Reports.RegisterSubject(model.ReportPost, feed.FindReportedPost)
+	s.Reports.RegisterSubject(model.ReportComment, feed.FindReportedComment)
 	return s
 }
