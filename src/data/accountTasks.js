@@ -2,6 +2,7 @@ import { startCrewSync } from './crews/crewSync';
 import { startPresenceSync } from './crews/presenceCache';
 import { startPresenceSender } from './crews/presenceSender';
 import { startEventSync } from './events';
+import { startFeedSync } from './feed/feedSync';
 import { startGoalSync } from './goals/goalCache';
 import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
 import { startPlanSync } from './plans/planCache';
@@ -24,6 +25,7 @@ export const accountTasks = [
   startEntitlementSync,
   startEventSync,
   startGoalSync,
+  startFeedSync,
   startInboxSync,
   startPlanReminders,
   startPlanSync,

@@ -16,6 +16,7 @@ import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { PersonalBestsScreen } from '../screens/PersonalBests/PersonalBestsScreen';
 import { PlanDetailScreen } from '../screens/PlanDetail/PlanDetailScreen';
 import { PlanEditorScreen } from '../screens/PlanEditor/PlanEditorScreen';
+import { PostScreen } from '../screens/Post/PostScreen';
 import { PrivacyZoneScreen } from '../screens/PrivacyZone/PrivacyZoneScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummary/SessionSummaryScreen';
@@ -45,6 +46,7 @@ export const stackScreens = {
   PersonalBests: { component: PersonalBestsScreen },
   PlanDetail: { component: PlanDetailScreen, path: 'plans/:planId' },
   PlanEditor: { component: PlanEditorScreen, isModal: true },
+  Post: { component: PostScreen, path: 'posts/:postId' },
   PrivacyZone: { component: PrivacyZoneScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
   SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },

@@ -35,6 +35,7 @@ export function NativeMapView({
   markers,
   circles,
   isInteractive,
+  isThumbnail = false,
   onPress,
   onPan,
   style,
@@ -73,6 +74,8 @@ export function NativeMapView({
         mapPadding={padding}
         {...DARK_STYLE_PROPS}
         loadingBackgroundColor={mapColors.land}
+        // Google Maps then draws a bitmap instead of running a renderer. Apple Maps ignores it.
+        liteMode={isThumbnail}
         scrollEnabled={isInteractive}
         zoomEnabled={isInteractive}
         rotateEnabled={false}

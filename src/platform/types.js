@@ -214,6 +214,7 @@
  * @property {MapMarker[]} markers
  * @property {MapCircle[]} circles
  * @property {boolean} isInteractive
+ * @property {boolean} [isThumbnail] A static map in a list, drawn in the cheapest way available.
  * @property {(coordinate: Coordinate) => void} [onPress]
  * @property {() => void} [onPan] The user moved the camera.
  * @property {object} [style]

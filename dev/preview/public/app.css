@@ -49,6 +49,11 @@ textarea:focus {
   outline: none;
 }
 
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* The insets of the phones that have these screen heights. */
 .has-system-bars {
   --inset-top: 20px;

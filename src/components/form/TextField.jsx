@@ -19,6 +19,7 @@ export function TextField({
   onBlur,
   style,
   boxStyle,
+  inputStyle,
   ...inputProps
 }) {
   const fieldStyles = useFieldStyles();
@@ -51,7 +52,12 @@ export function TextField({
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          style={[styles.input, inputProps.multiline && styles.multiline, { color: palette.text }]}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            { color: palette.text },
+            inputStyle,
+          ]}
           {...inputProps}
         />
         {trailing}

@@ -1,3 +1,4 @@
+import { feedWrites } from '../writes/feed';
 import { goalWrites } from '../writes/goals';
 import { planWrites } from '../writes/plans';
 import { profileWrites } from '../writes/profile';
@@ -10,6 +11,7 @@ import { subscriptionWrites } from '../writes/subscription';
  * @type {Record<string, import('./writeQueue').WriteHandler>}
  */
 export const writeHandlers = {
+  ...feedWrites,
   ...goalWrites,
   ...planWrites,
   ...profileWrites,

@@ -49,7 +49,7 @@ export function EmptyFeedCard() {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, marginHorizontal: -spacing.sm, borderRadius: radii.map },
+  card: { gap: 0, padding: 0, borderRadius: radii.map },
   artwork: { aspectRatio: 360 / 200 },
   body: { gap: spacing.sm, padding: spacing.xl },
   message: { marginBottom: spacing.sm },

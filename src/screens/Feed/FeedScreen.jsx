@@ -1,30 +1,74 @@
-import { StyleSheet } from 'react-native';
-import { Headline } from '../../components/Headline';
-import { Row } from '../../components/Row';
+import { useScrollToTop } from '@react-navigation/native';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../components/Button';
+import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
-import { useMe } from '../../data/hooks/profile';
-import { getFirstName } from '../../format/text';
-import { NotificationBell } from '../Notifications/NotificationBell';
+import { useFeed } from '../../data/hooks/feed';
+import { shadows, spacing } from '../../theme/metrics';
+import { PostCard } from '../Post/PostCard';
+import { PostSkeleton } from '../Post/PostSkeleton';
+import { usePostMenu } from '../Post/usePostMenu';
 import { EmptyFeedCard } from './EmptyFeedCard';
+import { FeedHeader } from './FeedHeader';
+import { useCommentsSheet } from './useCommentsSheet';
+import { useNewPosts } from './useNewPosts';
 
 export function FeedScreen() {
-  const me = useMe();
+  const { t } = useTranslation();
+  const listRef = useRef(null);
+  const { query, posts, unsentShareIds } = useFeed();
+  const { hasNewPosts, handleScroll } = useNewPosts(query.refetch);
+  const { openComments, sheet: commentsSheet } = useCommentsSheet();
+  const { openMenu, sheets: menuSheets } = usePostMenu();
+  useScrollToTop(listRef);
+
   return (
     <Screen>
-      <ScrollContent>
-        <Row style={styles.header}>
-          <Headline
-            i18nKey="feed.welcome"
-            values={{ name: getFirstName(me.displayName) }}
-            style={styles.headline}
+      <View style={styles.body}>
+        <PagedList
+          ref={listRef}
+          query={query}
+          items={posts}
+          renderItem={({ item }) => (
+            <PostCard post={item} onOpenComments={openComments} onOpenMenu={openMenu} />
+          )}
+          header={<FeedHeader hasPosts={posts.length > 0} unsentShareIds={unsentShareIds} />}
+          skeleton={
+            <>
+              <PostSkeleton />
+              <PostSkeleton />
+            </>
+          }
+          empty={<EmptyFeedCard />}
+          contentStyle={styles.content}
+          onScroll={handleScroll}
+        />
+        {hasNewPosts && (
+          <Button
+            icon={ArrowUp}
+            title={t('feed.newPosts')}
+            size="small"
+            onPress={() => listRef.current.scrollToOffset({ offset: 0, animated: true })}
+            style={styles.newPostsButton}
           />
-          <NotificationBell />
-        </Row>
-        <EmptyFeedCard />
-      </ScrollContent>
+        )}
+      </View>
+      {commentsSheet}
+      {menuSheets}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ header: { alignItems: 'flex-start' }, headline: { flex: 1 } });
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  content: { paddingHorizontal: spacing.sm },
+  newPostsButton: {
+    position: 'absolute',
+    top: spacing.sm,
+    alignSelf: 'center',
+    ...shadows.floating,
+  },
+});

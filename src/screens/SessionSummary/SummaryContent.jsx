@@ -10,6 +10,8 @@ import { useSessionTrack } from '../../data/hooks/sessions';
 import { getSessionTitle } from '../../format/sessions';
 import { spacing } from '../../theme/metrics';
 import { MIN_POINT_COUNT } from '../../track/limits';
+import { ShareImageButton } from '../ShareSession/ShareImageButton';
+import { ShareToFeedButton } from '../ShareSession/ShareToFeedButton';
 import { DiscardRow } from './DiscardRow';
 import { EffortsCard } from './EffortsCard';
 import { Highlights } from './Highlights';
@@ -29,10 +31,11 @@ export function SummaryContent({ session, onDiscardStart }) {
   const segments = track?.segments ?? (session.isLocal ? [] : session.segments);
 
   return (
-    <Screen tone="dark" isFullBleed>
+    <Screen tone="dark" isFullBleed footer={<ShareToFeedButton session={session} />}>
       <HeroScrollContent
         hero={<SessionHero session={session} track={track} />}
         title={getSessionTitle(session)}
+        actions={<ShareImageButton session={session} />}
         gap={spacing.md}
       >
         <SessionOverview session={session} titleAction={<RenameButton session={session} />} />
