@@ -6,8 +6,11 @@ import { radii, spacing } from '../theme/metrics';
 import { Card } from './Card';
 import { StatRow } from './StatRow';
 
-/** The distance, count and hours of `totals`, or dashes while that is undefined. */
-export function AthleteTotalsCard({ totals }) {
+/**
+ * The distance, count and hours of `totals`, or dashes while that is undefined. `lastStat`
+ * (`{ label, value }`) replaces the hours.
+ */
+export function AthleteTotalsCard({ totals, lastStat }) {
   const { t } = useTranslation();
   const { distanceUnit, formatDistance } = useUnitFormat();
   const stats = [
@@ -19,7 +22,7 @@ export function AthleteTotalsCard({ totals }) {
       label: t('profile.totals.sessions'),
       value: totals ? formatNumber(totals.sessionCount) : MISSING_VALUE,
     },
-    {
+    lastStat ?? {
       label: t('profile.totals.hours'),
       value: totals ? formatNumber(totals.movingTimeS / 3600) : MISSING_VALUE,
     },

@@ -1,5 +1,7 @@
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import achievements from './en/achievements.json';
+import analysis from './en/analysis.json';
 import auth from './en/auth.json';
 import bests from './en/bests.json';
 import common from './en/common.json';
@@ -24,6 +26,8 @@ import unsent from './en/unsent.json';
 
 // A key starts with the name of its file: `auth.signIn` is `signIn` in en/auth.json.
 const en = {
+  achievements,
+  analysis,
   auth,
   bests,
   common,

@@ -1,3 +1,5 @@
+import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
+import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
 import { AthleteScreen } from '../screens/Athlete/AthleteScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
 import { CrewComparisonScreen } from '../screens/CrewComparison/CrewComparisonScreen';
@@ -28,6 +30,8 @@ import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScree
  * `isModal` makes it rise from the bottom.
  */
 export const stackScreens = {
+  Achievements: { component: AchievementsScreen },
+  Analysis: { component: AnalysisScreen },
   Athlete: { component: AthleteScreen },
   BlockedUsers: { component: BlockedUsersScreen },
   CrewBans: { component: CrewBansScreen },

@@ -42,6 +42,7 @@ export const medalColors = {
   cobalt: { stops: ['#8FA4FF', '#3558E0', '#172A8C'], text: colors.white },
   graphite: { stops: ['#7B8090', '#383B47', '#15161B'], text: colors.white },
   violet: { stops: ['#C4A5FF', '#7C3AED', '#43198F'], text: colors.white },
+  emerald: { stops: ['#5EE0AE', '#058760', '#04432F'], text: colors.white },
   locked: { stops: ['#F1F1F3', '#E0E0E4', '#CDCDD3'], text: '#61616B' },
 };
 

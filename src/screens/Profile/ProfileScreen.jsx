@@ -6,7 +6,9 @@ import { useAccount } from '../../data/accountContext';
 import { spacing } from '../../theme/metrics';
 import { AboutLinks } from './AboutLinks';
 import { AccountSettings } from './AccountSettings';
+import { AchievementsTile } from './AchievementsTile';
 import { BestsTile } from './BestsTile';
+import { PremiumSettings } from './PremiumSettings';
 import { PrivacySettings } from './PrivacySettings';
 import { ProfileHeader } from './ProfileHeader';
 import { RecordingSettings } from './RecordingSettings';
@@ -23,7 +25,9 @@ export function ProfileScreen() {
         <TotalsCard />
         <Row style={styles.tiles}>
           <BestsTile />
+          <AchievementsTile />
         </Row>
+        <PremiumSettings />
         <RecordingSettings />
         <PrivacySettings />
         <AccountSettings />

@@ -1,37 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Card } from '../../components/Card';
-import { StatRow } from '../../components/StatRow';
+import { AthleteTotalsCard } from '../../components/AthleteTotalsCard';
+import { useBadges } from '../../data/hooks/badges';
 import { useSessionTotals } from '../../data/hooks/sessions';
 import { sumTotals } from '../../data/sessions/sessionTotals';
 import { formatNumber, MISSING_VALUE } from '../../format/numbers';
-import { useUnitFormat } from '../../format/useUnitFormat';
-import { radii, spacing } from '../../theme/metrics';
+import { getCurrentStreak } from './getCurrentStreak';
 
 export function TotalsCard() {
   const { t } = useTranslation();
-  const { distanceUnit, formatDistance } = useUnitFormat();
-  const { data } = useSessionTotals();
-  const totals = data && sumTotals(data.items, {});
-  const stats = [
-    {
-      label: t('profile.totals.distance', { unit: distanceUnit }),
-      value: totals ? formatDistance(totals.distanceM, 0) : MISSING_VALUE,
-    },
-    {
-      label: t('profile.totals.sessions'),
-      value: totals ? formatNumber(totals.sessionCount) : MISSING_VALUE,
-    },
-    {
-      label: t('profile.totals.hours'),
-      value: totals ? formatNumber(totals.movingTimeS / 3600) : MISSING_VALUE,
-    },
-  ];
-  return (
-    <Card tone="dark" style={styles.card}>
-      <StatRow stats={stats} />
-    </Card>
-  );
+  const { data: totals } = useSessionTotals();
+  const { data: badges } = useBadges();
+  const streakStat = {
+    label: t('achievements.weekStreak'),
+    value: badges ? formatNumber(getCurrentStreak(badges.latestStreak)) : MISSING_VALUE,
+  };
+  return <AthleteTotalsCard totals={totals && sumTotals(totals.items, {})} lastStat={streakStat} />;
 }
-
-const styles = StyleSheet.create({ card: { padding: spacing.xl, borderRadius: radii.sheet } });

@@ -13,6 +13,7 @@ import { MIN_POINT_COUNT } from '../../track/limits';
 import { ShareImageButton } from '../ShareSession/ShareImageButton';
 import { ShareToFeedButton } from '../ShareSession/ShareToFeedButton';
 import { DiscardRow } from './DiscardRow';
+import { EarnedBadgesCard } from './EarnedBadgesCard';
 import { EffortsCard } from './EffortsCard';
 import { Highlights } from './Highlights';
 import { NewBestCards } from './NewBestCards';
@@ -41,6 +42,7 @@ export function SummaryContent({ session, onDiscardStart }) {
         <SessionOverview session={session} titleAction={<RenameButton session={session} />} />
         <StatusNotice session={session} onTrim={canTrim ? () => setIsTrimOpen(true) : undefined} />
         <NewBestCards efforts={session.bestEfforts} sport={session.sport} />
+        <EarnedBadgesCard session={session} />
         <Highlights session={session} />
         <SegmentsBar segments={segments} />
         <TrackCards session={session} query={trackQuery} />

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Headline } from '../../components/Headline';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { StatRow } from '../../components/StatRow';
+import { useAnalysis } from '../../data/hooks/analysis';
+import { formatNumber } from '../../format/numbers';
+import { useUnitFormat } from '../../format/useUnitFormat';
+import { radii, spacing } from '../../theme/metrics';
+import { getAveragePaceSPerKm } from '../../track/pace';
+import { PremiumGlow } from '../Paywall/PremiumGlow';
+import { PredictionsCard } from './PredictionsCard';
+import { ProgressionCard } from './ProgressionCard';
+import { PaceCard, VolumeCard } from './WeeklyCards';
+import { isActiveWeek, sumWeeks } from './weeklyTrend';
+
+const SPORTS = ['run', 'walk', 'ride'];
+
+function AnalysisCards({ analysis: { weeks, progression, predictions }, sport }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const unitFormat = useUnitFormat();
+
+  if (!weeks.some(isActiveWeek)) {
+    return (
+      <>
+        <EmptyState
+          icon={TrendingUp}
+          title={t(`analysis.emptyTitle.${sport}`)}
+          message={t('analysis.emptyMessage')}
+          action={{
+            title: t('analysis.record'),
+            onPress: () => navigation.navigate('Record', { mode: sport }),
+          }}
+        />
+        {progression.length > 0 && <ProgressionCard progression={progression} />}
+      </>
+    );
+  }
+
+  const totals = sumWeeks(weeks);
+  const stats = [
+    unitFormat.getDistanceStat(totals.distanceM, 0),
+    { label: t('analysis.sessions'), value: formatNumber(totals.sessionCount) },
+    unitFormat.getPaceStat(getAveragePaceSPerKm(totals), sport),
+  ];
+  return (
+    <>
+      <StatRow stats={stats} style={styles.totals} />
+      <VolumeCard weeks={weeks} />
+      {sport === 'run' && <PredictionsCard predictions={predictions} />}
+      <PaceCard weeks={weeks} sport={sport} />
+      {sport !== 'walk' && <ProgressionCard progression={progression} />}
+    </>
+  );
+}
+
+function AnalysisSkeleton() {
+  return (
+    <>
+      <Skeleton height={62} style={styles.totals} />
+      <Skeleton height={340} radius={radii.card} count={2} />
+    </>
+  );
+}
+
+export function AnalysisReport() {
+  const { t } = useTranslation();
+  const [sport, setSport] = useState('run');
+  const query = useAnalysis(sport);
+  return (
+    <Screen tone="dark" backdrop={<PremiumGlow />}>
+      <ScreenHeader>
+        <SegmentedControl
+          isCompact
+          label={t('common.sport')}
+          options={SPORTS.map((value) => ({ value, title: t(`common.sports.${value}`) }))}
+          value={sport}
+          onChange={setSport}
+        />
+      </ScreenHeader>
+      <ScrollContent key={sport} gap={spacing.md} onRefresh={query.refetch}>
+        <Headline i18nKey={`analysis.headline.${sport}`} />
+        <QueryView query={query} skeleton={<AnalysisSkeleton />}>
+          {(analysis) => <AnalysisCards analysis={analysis} sport={sport} />}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ totals: { marginVertical: spacing.xs } });

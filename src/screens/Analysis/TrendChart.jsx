@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Rect } from 'react-native-svg';
+import { AreaSeries } from '../../components/AreaSeries';
+import { ChartSlider } from '../../components/ChartSlider';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { formatDate } from '../../format/dates';
+import { joinDetails } from '../../format/text';
+import { spacing } from '../../theme/metrics';
+import { usePalette } from '../../theme/tone';
+import { findNearestIndex, getBarPoints, getLinePoints } from './chartGeometry';
+
+const HEIGHT = 116;
+const BAR_WIDTH_RATIO = 0.68;
+const AXIS_DATE_PATTERN = 'd MMM yyyy';
+
+function BarSeries({ samples, points, selectedIndex, width }) {
+  const palette = usePalette();
+  const barWidth = (width / points.length) * BAR_WIDTH_RATIO;
+  return points.map(({ x, y }, index) => {
+    const color = samples[index].value > 0 ? palette.accentGraphic : palette.track;
+    return (
+      <Rect
+        key={index}
+        x={x - barWidth / 2}
+        y={y}
+        width={barWidth}
+        height={HEIGHT - y}
+        rx={Math.min(barWidth / 2, 4)}
+        fill={index === selectedIndex ? palette.text : color}
+      />
+    );
+  });
+}
+
+function LineSeries({ points, selectedIndex }) {
+  const palette = usePalette();
+  const linePath = `M${points.map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`).join('L')}`;
+  return (
+    <>
+      {points.map(({ x, y }, index) => (
+        <Circle key={index} cx={x} cy={y} r={3} fill={palette.accentGraphic} />
+      ))}
+      <AreaSeries
+        linePath={linePath}
+        areaPath={`${linePath}V${HEIGHT}H${points[0].x}Z`}
+        cursor={points[selectedIndex]}
+        height={HEIGHT}
+      />
+    </>
+  );
+}
+
+const CHART_KINDS = {
+  bar: { getPoints: getBarPoints, Series: BarSeries },
+  line: { getPoints: getLinePoints, Series: LineSeries },
+};
+
+/**
+ * A `bar` or `line` chart of `samples` (`{ date, value, valueText, caption }`), under the texts of
+ * the selected one. The selection starts at the last sample that has a value.
+ */
+export function TrendChart({ kind, label, samples }) {
+  const [width, setWidth] = useState(0);
+  const [chosenIndex, setChosenIndex] = useState(null);
+  const { getPoints, Series } = CHART_KINDS[kind];
+  const points = getPoints(samples, { width, height: HEIGHT });
+  const requestedIndex = chosenIndex ?? samples.findLastIndex(({ value }) => value > 0);
+  const selectedIndex = Math.min(Math.max(requestedIndex, 0), samples.length - 1);
+  const { valueText, caption } = samples[selectedIndex];
+
+  return (
+    <View style={styles.chart}>
+      <View>
+        <Text variant="stat" isTabular>
+          {valueText}
+        </Text>
+        <Text variant="caption" color="muted">
+          {caption}
+        </Text>
+      </View>
+      <ChartSlider
+        label={label}
+        valueText={joinDetails(valueText, caption)}
+        height={HEIGHT}
+        onWidthChange={setWidth}
+        onPoint={(x) => setChosenIndex(findNearestIndex(points, x))}
+        onStep={(direction) => setChosenIndex(selectedIndex + direction)}
+      >
+        <Svg width={width} height={HEIGHT}>
+          <Series samples={samples} points={points} selectedIndex={selectedIndex} width={width} />
+        </Svg>
+      </ChartSlider>
+      <Row isSpread aria-hidden>
+        {[samples[0], samples.at(-1)].map(({ date }, index) => (
+          <Text key={index} variant="caption" color="muted">
+            {formatDate(date, AXIS_DATE_PATTERN)}
+          </Text>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { gap: spacing.sm } });

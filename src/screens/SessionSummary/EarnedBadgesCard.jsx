@@ -1,0 +1,51 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useBadges } from '../../data/hooks/badges';
+import { colors } from '../../theme/colors';
+import { spacing } from '../../theme/metrics';
+import { BadgeMedal } from '../Achievements/BadgeMedal';
+import { BadgeSheet } from '../Achievements/BadgeSheet';
+
+const NEW_BADGE_AGE_MS = 24 * 60 * 60 * 1000;
+const ENTRY_INTERVAL_MS = 180;
+
+/** The badges that `session` earned. Those of an import or an older session are not celebrated. */
+export function EarnedBadgesCard({ session }) {
+  const { t } = useTranslation();
+  const [selectedBadge, setSelectedBadge] = useState(null);
+  const badges = useBadges().data?.items.filter(({ sessionId }) => sessionId === session.id) ?? [];
+  if (badges.length === 0) return null;
+
+  const ageMs = new Date() - new Date(session.endedAt);
+  const isNew = session.source !== 'import' && ageMs < NEW_BADGE_AGE_MS;
+  return (
+    <Card gradient={isNew && { from: colors.navy, to: colors.charcoal }} style={styles.card}>
+      <Text role="heading" variant="overline" color={isNew ? 'text' : 'muted'}>
+        {t(isNew ? 'achievements.newBadge' : 'achievements.earnedBadge', { count: badges.length })}
+      </Text>
+      {badges.map((badge, index) => (
+        <ListRow
+          key={badge.key}
+          leading={
+            <Animated.View
+              entering={isNew ? ZoomIn.delay((index + 2) * ENTRY_INTERVAL_MS) : undefined}
+            >
+              <BadgeMedal badge={badge} size={52} />
+            </Animated.View>
+          }
+          title={badge.name}
+          subtitle={badge.criteria}
+          onPress={() => setSelectedBadge(badge)}
+        />
+      ))}
+      <BadgeSheet badge={selectedBadge} onClose={() => setSelectedBadge(null)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: 0, paddingBottom: spacing.sm } });
