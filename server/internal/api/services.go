@@ -15,6 +15,7 @@ import (
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
+	"paceflock/server/internal/route"
 	"paceflock/server/internal/session"
 	"paceflock/server/internal/subscription"
 )
@@ -35,6 +36,7 @@ type Services struct {
 	Notifications *notification.Service
 	Privacy       *privacy.Service
 	Reports       *report.Service
+	Routes        *route.Service
 	Sessions      *session.Service
 	Subscriptions *subscription.Service
 }

@@ -17,6 +17,7 @@ import (
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/report"
+	"paceflock/server/internal/route"
 	"paceflock/server/internal/session"
 	"paceflock/server/internal/subscription"
 )
@@ -41,6 +42,9 @@ func (a *App) buildServices() api.Services {
 	s.Privacy = privacy.NewService(a.DB)
 	s.Accounts.OnProfileUpdate(s.Privacy.HandleProfileUpdate)
 	s.Sessions.AddHook(privacy.HandleSessionChange)
+	s.Routes = route.NewService(a.DB, s.Sessions, s.Notifications)
+	s.Sessions.AddHook(route.HandleSessionChange)
+	s.Privacy.OnZoneChange(s.Routes.HandleZoneChange)
 	s.Presence = presence.NewService(a.DB, a.Redis, a.Config.RedisPrefix, a.Hub, a.Jobs, a.Clock)
 	s.Accounts.OnProfileUpdate(s.Presence.HandleProfileUpdate)
 	s.Privacy.OnBlockChange(s.Presence.HandleBlockChange)
