@@ -56,6 +56,7 @@ export function startPlanReminders(account) {
   const observer = new QueryObserver(account.queryClient, getCurrentPlansQuery(account));
   const scheduledJsonById = new Map();
   let lastSync = Promise.resolve();
+  let permissionRequest = null;
   let isSyncQueued = false;
   let isStopped = false;
 
@@ -80,6 +81,9 @@ export function startPlanReminders(account) {
     for (const reminder of reminders) {
       const json = JSON.stringify(reminder);
       if (scheduledJsonById.get(reminder.content.id) === json) continue;
+      // The plan can come from another device, so this phone may not have asked yet.
+      permissionRequest ??= notifications.requestPermission().catch(console.warn);
+      await permissionRequest;
       await notifications.schedule(reminder.content, reminder.atMs);
       scheduledJsonById.set(reminder.content.id, json);
     }

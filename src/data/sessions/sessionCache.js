@@ -1,3 +1,4 @@
+import { cacheGoalSession } from '../goals/goalCache';
 import { queryKeys } from '../queries/queryKeys';
 import { getQueryKey } from '../queries/useApiQuery';
 import { adjustTotals } from './sessionTotals';
@@ -71,6 +72,7 @@ export function cacheSession(queryClient, sessionId, session) {
     const pages = replaceInPages(list.pages, sessionId, matchingSessions);
     queryClient.setQueryData(queryKey, { ...list, pages });
   }
+  cacheGoalSession(queryClient, sessionId, session);
   for (const queryKey of DEPENDENT_KEYS) {
     // Invalidation alone would keep the outdated response of a first fetch that is in flight.
     queryClient.cancelQueries({ queryKey }).then(() => queryClient.invalidateQueries({ queryKey }));

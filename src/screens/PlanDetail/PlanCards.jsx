@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
@@ -10,7 +9,6 @@ import { Text } from '../../components/Text';
 import { useSession } from '../../data/hooks/sessions';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
-import { spacing } from '../../theme/metrics';
 import { getPercent } from '../Goals/goalText';
 import { PaceGapTag } from '../Planner/PaceGapTag';
 
@@ -23,7 +21,7 @@ export function TargetCard({ plan: { sport, targetDistanceM, targetPaceSPerKm } 
     : [{ ...paceStat, value: t('plans.detail.anyPace') }];
 
   return (
-    <Card tone="dark" gradient={{ from: colors.navy, to: colors.charcoal }} style={styles.card}>
+    <Card tone="dark" gradient={{ from: colors.navy, to: colors.charcoal }}>
       <Row isSpread>
         <Text role="heading" variant="button">
           {t('plans.detail.targets')}
@@ -44,7 +42,7 @@ export function ResultCard({ plan }) {
   const percent = getPercent(session.distanceM, plan.targetDistanceM);
 
   return (
-    <Card style={styles.card}>
+    <Card>
       <Row isSpread>
         <Text role="heading" variant="button">
           {t('plans.detail.result')}
@@ -67,5 +65,3 @@ export function ResultCard({ plan }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { padding: spacing.xl } });

@@ -1,64 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import { isSameDay } from 'date-fns/isSameDay';
-import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
 import { ErrorNotice } from '../../components/Notice';
 import { QueryView } from '../../components/QueryView';
 import { Row } from '../../components/Row';
 import { ScrollContent } from '../../components/ScrollContent';
 import { Skeleton } from '../../components/Skeleton';
-import { Text } from '../../components/Text';
 import { useNow } from '../../data/hooks/clock';
 import { usePlans } from '../../data/hooks/plans';
 import { formatIsoDate, getWeekStart } from '../../format/dates';
 import { colors } from '../../theme/colors';
 import { shadows, spacing } from '../../theme/metrics';
 import { EVENT_ROW_HEIGHT } from '../Events/EventRow';
+import { Agenda } from './Agenda';
 import { buildAgenda } from './agendaEntries';
-import { AgendaEntry } from './AgendaEntry';
 import { useEventsThroughWeek } from './useEventsThroughWeek';
 import { WeekStrip } from './WeekStrip';
 
-function Agenda({ weekEntries, laterEntries, selectedDate, now }) {
-  const { t } = useTranslation();
-  const isPastWeek = getWeekStart(selectedDate) < getWeekStart(now);
+const FLOATING_AREA_HEIGHT = 88;
+/** From the top of the selected day's first row to the bottom of the list's viewport. */
+const MIN_VISIBLE_HEIGHT = 2.5 * EVENT_ROW_HEIGHT + FLOATING_AREA_HEIGHT;
 
-  function renderEntry(entry) {
-    return (
-      <AgendaEntry
-        key={entry.id}
-        entry={entry}
-        now={now}
-        isSelected={isSameDay(entry.startAt, selectedDate)}
-      />
-    );
-  }
+/** Scrolls the list no further than it takes to show the row at the offset given to `setRowOffset`. */
+function useScrollToRow() {
+  const ref = useRef(null);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [rowOffset, setRowOffset] = useState(0);
 
-  return (
-    <>
-      {weekEntries.map(renderEntry)}
-      {weekEntries.length === 0 && (
-        <EmptyState
-          icon={CalendarDays}
-          title={t(isPastWeek ? 'plans.empty.pastTitle' : 'plans.empty.title')}
-          message={t(isPastWeek ? 'plans.empty.pastMessage' : 'plans.empty.message')}
-        />
-      )}
-      {!isPastWeek && laterEntries.length > 0 && (
-        <>
-          <Text role="heading" variant="overline" color="muted" style={styles.laterHeading}>
-            {t('plans.later')}
-          </Text>
-          {laterEntries.map(renderEntry)}
-        </>
-      )}
-    </>
-  );
+  useEffect(() => {
+    ref.current.scrollTo({
+      y: Math.max(0, rowOffset - Math.max(0, viewportHeight - MIN_VISIBLE_HEIGHT)),
+    });
+  }, [rowOffset, viewportHeight]);
+
+  const onLayout = ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height);
+  return { scrollProps: { ref, onLayout }, setRowOffset };
 }
 
 export function PlannerPane() {
@@ -76,6 +55,15 @@ export function PlannerPane() {
     weekStart,
   });
 
+  const { scrollProps, setRowOffset } = useScrollToRow();
+  const createAction = {
+    title: t('plans.create'),
+    icon: Plus,
+    onPress: () => navigation.navigate('PlanEditor', { date: formatIsoDate(selectedDate) }),
+  };
+  // An empty week offers the action itself.
+  const isWeekEmpty = plansQuery.data !== undefined && agenda.weekEntries.length === 0;
+
   return (
     <View style={styles.pane}>
       <WeekStrip
@@ -89,6 +77,7 @@ export function PlannerPane() {
         gap={spacing.sm}
         onRefresh={() => Promise.all([plansQuery.refetch(), eventsQuery.refetch()])}
         contentStyle={styles.content}
+        {...scrollProps}
       >
         <QueryView query={plansQuery} skeleton={<Skeleton height={EVENT_ROW_HEIGHT} count={4} />}>
           {() => (
@@ -98,7 +87,13 @@ export function PlannerPane() {
                 message={t('plans.eventsError')}
                 action={{ title: t('common.retry'), onPress: () => eventsQuery.refetch() }}
               />
-              <Agenda {...agenda} selectedDate={selectedDate} now={now} />
+              <Agenda
+                {...agenda}
+                selectedDate={selectedDate}
+                now={now}
+                emptyAction={createAction}
+                onSelectedRowLayout={setRowOffset}
+              />
             </>
           )}
         </QueryView>
@@ -112,13 +107,9 @@ export function PlannerPane() {
             style={[styles.floatingButton, styles.todayButton]}
           />
         )}
-        <Button
-          title={t('plans.create')}
-          icon={Plus}
-          variant="contrast"
-          onPress={() => navigation.navigate('PlanEditor', { date: formatIsoDate(selectedDate) })}
-          style={styles.floatingButton}
-        />
+        {!isWeekEmpty && (
+          <Button {...createAction} variant="contrast" style={styles.floatingButton} />
+        )}
       </Row>
     </View>
   );
@@ -126,9 +117,7 @@ export function PlannerPane() {
 
 const styles = StyleSheet.create({
   pane: { flex: 1 },
-  // The last row scrolls clear of the floating buttons.
-  content: { paddingBottom: 88 },
-  laterHeading: { marginTop: spacing.sm },
+  content: { paddingBottom: FLOATING_AREA_HEIGHT },
   actions: { position: 'absolute', right: spacing.page, bottom: spacing.lg },
   floatingButton: { paddingHorizontal: spacing.xxl, ...shadows.floating },
   todayButton: { backgroundColor: colors.white },

@@ -12,6 +12,7 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { formatDistanceGap } from '../Goals/goalText';
 import { PaceGapTag } from '../Planner/PaceGapTag';
+import { useIsCompact } from './useIsCompact';
 
 /** The seconds ahead of or behind the pace of `plan`. */
 export function LivePaceGap({ plan }) {
@@ -32,6 +33,7 @@ export function LivePaceGap({ plan }) {
 function DistanceTarget({ title, metText, distanceM, distanceTargetM }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
+  const isCompact = useIsCompact();
   const isMet = isDistanceMet({ distanceM, distanceTargetM });
   const status = isMet
     ? metText
@@ -46,11 +48,13 @@ function DistanceTarget({ title, metText, distanceM, distanceTargetM }) {
           {status}
         </Text>
       </Row>
-      <ProgressBar
-        fraction={distanceM / distanceTargetM}
-        color={isMet ? colors.green : undefined}
-        height={6}
-      />
+      {!isCompact && (
+        <ProgressBar
+          fraction={distanceM / distanceTargetM}
+          color={isMet ? colors.green : undefined}
+          height={6}
+        />
+      )}
     </View>
   );
 }
@@ -60,8 +64,10 @@ export function LiveDistanceTargets({ plan }) {
   const { t } = useTranslation();
   const { sessionId, startedAt, distanceM } = useRecorderState();
   const goal = useGoal(startedAt).data;
-  const hasGoal = Boolean(goal?.distanceTargetM);
-  if (!plan && !hasGoal) return null;
+  const isCompact = useIsCompact();
+  // A compact panel has room for one line, which the plan takes.
+  const isGoalShown = Boolean(goal?.distanceTargetM) && !(isCompact && plan);
+  if (!plan && !isGoalShown) return null;
   // While it is being saved, the session is already among the week's.
   const isCounted = goal?.sessions.some(({ id }) => id === sessionId);
 
@@ -75,7 +81,7 @@ export function LiveDistanceTargets({ plan }) {
           distanceTargetM={plan.targetDistanceM}
         />
       )}
-      {hasGoal && (
+      {isGoalShown && (
         <DistanceTarget
           title={t('goals.weeklyGoal')}
           metText={t('goals.status.met')}

@@ -10,6 +10,7 @@ import { useSessionTrack } from '../../data/hooks/sessions';
 import { getSessionTitle } from '../../format/sessions';
 import { spacing } from '../../theme/metrics';
 import { MIN_POINT_COUNT } from '../../track/limits';
+import { SessionGoalCard } from '../Goals/SessionGoalCard';
 import { ShareImageButton } from '../ShareSession/ShareImageButton';
 import { ShareToFeedButton } from '../ShareSession/ShareToFeedButton';
 import { DiscardRow } from './DiscardRow';
@@ -28,8 +29,7 @@ export function SummaryContent({ session, onDiscardStart }) {
   const track = trackQuery.data;
   const [isTrimOpen, setIsTrimOpen] = useState(false);
   const canTrim = track?.points.length > MIN_POINT_COUNT;
-  // The segments of a local session have no moving time until its track is read.
-  const segments = track?.segments ?? (session.isLocal ? [] : session.segments);
+  const segments = track?.segments ?? session.segments;
 
   return (
     <Screen tone="dark" isFullBleed footer={<ShareToFeedButton session={session} />}>
@@ -44,6 +44,7 @@ export function SummaryContent({ session, onDiscardStart }) {
         <NewBestCards efforts={session.bestEfforts} sport={session.sport} />
         <EarnedBadgesCard session={session} />
         <Highlights session={session} />
+        <SessionGoalCard session={session} />
         <SegmentsBar segments={segments} />
         <TrackCards session={session} query={trackQuery} />
         <EffortsCard efforts={session.bestEfforts} />
