@@ -14,10 +14,15 @@ const SHAPE_PATHS = {
 };
 
 /** A medal inscribed with a short `text`. `metal` is a key of `medalColors`. */
-export function Medal({ text, shape = 'shield', metal = 'gold', size = 52 }) {
+export function Medal({
+  text,
+  shape = 'shield',
+  metal = 'gold',
+  size = 52,
+  fontSize = size * (text.length > 3 ? 0.2 : 0.25),
+}) {
   const gradientId = useId();
   const { stops, text: textColor } = medalColors[metal];
-  const fontSize = size * (text.length > 3 ? 0.2 : 0.25);
   return (
     <View aria-hidden style={[styles.medal, { width: size, height: size }]}>
       <Svg width={size} height={size} viewBox="0 0 100 100" style={StyleSheet.absoluteFill}>

@@ -18,6 +18,7 @@ import premium from './en/premium.json';
 import privacy from './en/privacy.json';
 import profile from './en/profile.json';
 import record from './en/record.json';
+import routes from './en/routes.json';
 import safety from './en/safety.json';
 import sessions from './en/sessions.json';
 import summary from './en/summary.json';
@@ -44,6 +45,7 @@ const en = {
   privacy,
   profile,
   record,
+  routes,
   safety,
   sessions,
   summary,

@@ -21,6 +21,7 @@ import { PlanEditorScreen } from '../screens/PlanEditor/PlanEditorScreen';
 import { PostScreen } from '../screens/Post/PostScreen';
 import { PrivacyZoneScreen } from '../screens/PrivacyZone/PrivacyZoneScreen';
 import { RecordScreen } from '../screens/Record/RecordScreen';
+import { RouteDetailScreen } from '../screens/RouteDetail/RouteDetailScreen';
 import { SessionSummaryScreen } from '../screens/SessionSummary/SessionSummaryScreen';
 import { SharedSessionScreen } from '../screens/SharedSession/SharedSessionScreen';
 import { UnsentChangesScreen } from '../screens/UnsentChanges/UnsentChangesScreen';
@@ -53,6 +54,7 @@ export const stackScreens = {
   Post: { component: PostScreen, path: 'posts/:postId' },
   PrivacyZone: { component: PrivacyZoneScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
+  RouteDetail: { component: RouteDetailScreen, path: 'routes/:routeId' },
   SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },
   SharedSession: { component: SharedSessionScreen },
   UnsentChanges: { component: UnsentChangesScreen },

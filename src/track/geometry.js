@@ -16,6 +16,15 @@ export function getDistanceM(from, to) {
   return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(latTerm + lngScale * lngTerm)));
 }
 
+/** Returns the distance along the line from its first coordinate to each of `coordinates`. */
+export function getCumulativeDistancesM(coordinates) {
+  let totalM = 0;
+  return coordinates.map((coordinate, index) => {
+    if (index > 0) totalM += getDistanceM(coordinates[index - 1], coordinate);
+    return totalM;
+  });
+}
+
 /** Returns the coordinate at `fraction` of the way from `from` (0) to `to` (1). */
 export function interpolateCoordinate(from, to, fraction) {
   return {

@@ -1,8 +1,9 @@
 import { PaneScreen } from '../../components/PaneScreen';
 import { CrewsPane } from '../Crews/CrewsPane';
 import { EventsPane } from '../Events/EventsPane';
+import { RoutesPane } from '../Routes/RoutesPane';
 
-const PANES = { crews: CrewsPane, events: EventsPane };
+const PANES = { crews: CrewsPane, events: EventsPane, routes: RoutesPane };
 
 export function ExploreScreen() {
   return <PaneScreen panes={PANES} />;

@@ -1,0 +1,41 @@
+import RouteOff from 'lucide-react-native/icons/route-off';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { ScrollContent } from '../../components/ScrollContent';
+import { SessionSkeleton } from '../../components/session/SessionSkeleton';
+import { useRetainedValue } from '../../components/useRetainedValue';
+import { useRoute } from '../../data/hooks/routes';
+import { RouteContent } from './RouteContent';
+
+export function RouteDetailScreen({ navigation, route: { params } }) {
+  const { t } = useTranslation();
+  const query = useRoute(params.routeId);
+  const [isDeleting, setIsDeleting] = useState(false);
+  // A route deleted here stays drawn while the sheet and the screen slide away.
+  const route = useRetainedValue(query.data, isDeleting && !query.data);
+
+  if (route) {
+    return <RouteContent key={route.id} route={route} onDeleteStart={() => setIsDeleting(true)} />;
+  }
+  return (
+    <Screen tone="dark">
+      <ScreenHeader />
+      <ScrollContent>
+        <QueryView query={query} skeleton={<SessionSkeleton />}>
+          {() => (
+            <EmptyState
+              icon={RouteOff}
+              title={t('routes.detail.missingTitle')}
+              message={t('routes.detail.missingMessage')}
+              action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
+            />
+          )}
+        </QueryView>
+      </ScrollContent>
+    </Screen>
+  );
+}

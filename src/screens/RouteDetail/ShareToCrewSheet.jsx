@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import Users from 'lucide-react-native/icons/users';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorNotice } from '../../components/Notice';
+import { QueryView } from '../../components/QueryView';
+import { Sheet } from '../../components/Sheet';
+import { Skeleton } from '../../components/Skeleton';
+import { ToggleRow } from '../../components/ToggleRow';
+import { useOwnCrews } from '../../data/hooks/crews';
+import { useRouteActions } from '../../data/hooks/routes';
+import { joinDetails } from '../../format/text';
+import { CrewEmblem } from '../Crews/CrewEmblem';
+
+function CrewToggle({ route, crew }) {
+  const { t } = useTranslation();
+  const { setShared } = useRouteActions();
+  const mutation = useMutation({
+    mutationFn: (isShared) => setShared(route.id, crew.id, isShared),
+  });
+  const isShared = route.details?.sharedCrewIds.includes(crew.id) ?? false;
+  return (
+    <View>
+      <ToggleRow
+        leading={<CrewEmblem crew={crew} size={44} />}
+        title={crew.name}
+        subtitle={joinDetails(
+          t('crews.memberCount', { count: crew.memberCount }),
+          crew.isPublic && t('routes.share.publicCrew'),
+        )}
+        value={mutation.isPending ? mutation.variables : isShared}
+        isDisabled={mutation.isPending}
+        onChange={mutation.mutate}
+      />
+      <ErrorNotice error={mutation.error} />
+    </View>
+  );
+}
+
+function CrewToggles({ route, onFindCrew }) {
+  const { t } = useTranslation();
+  const query = useOwnCrews();
+  return (
+    <QueryView query={query} skeleton={<Skeleton count={2} height={56} />}>
+      {(crews) =>
+        crews.length > 0 ? (
+          crews.map((crew) => <CrewToggle key={crew.id} route={route} crew={crew} />)
+        ) : (
+          <EmptyState
+            icon={Users}
+            title={t('routes.share.emptyTitle')}
+            message={t('routes.share.emptyMessage')}
+            action={{ title: t('routes.share.emptyAction'), onPress: onFindCrew }}
+          />
+        )
+      }
+    </QueryView>
+  );
+}
+
+export function ShareToCrewSheet({ route, isOpen, onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  // iOS cannot change screens beneath an open sheet.
+  const opensCrewsRef = useRef(false);
+
+  function closeSheet(opensCrews) {
+    opensCrewsRef.current = opensCrews;
+    onClose();
+  }
+
+  function handleClosed() {
+    if (!opensCrewsRef.current) return;
+    navigation.navigate('Tabs', { screen: 'Explore', params: { pane: 'crews' } }, { pop: true });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      title={t('routes.share.action')}
+      message={t('routes.share.message')}
+      onClose={() => closeSheet(false)}
+      onClosed={handleClosed}
+      footer={
+        <Button variant="secondary" title={t('common.done')} onPress={() => closeSheet(false)} />
+      }
+    >
+      <CrewToggles route={route} onFindCrew={() => closeSheet(true)} />
+    </Sheet>
+  );
+}
