@@ -15,9 +15,6 @@ import (
 	"paceflock/server/internal/privacy/privacytest"
 )
 
-// The tests of this file cover every endpoint and socket message that carries one user's positions
-// or totals to another.
-
 // leakFixture is a crew in which Ana, who has no zone yet, has shared a run that starts at, crosses
 // and ends at her home, and is sharing her live position from there.
 type leakFixture struct {
