@@ -13,15 +13,20 @@ export function createFakeFile({ name, mimeType, text, bytes = strToU8(text) }) 
   return { uri, name, mimeType, sizeBytes: bytes.length };
 }
 
-async function readBytes({ uri }) {
-  return strToU8(atob(uri.slice(uri.indexOf(',') + 1)), IS_LATIN_1);
+/** Returns the content of a fake file, or only the given range of it. */
+export function readFakeFile({ uri }, { offset = 0, length = Infinity } = {}) {
+  // Base64 writes each group of three bytes as four characters.
+  const base64 = uri.slice(uri.indexOf(',') + 1);
+  const groups = base64.slice(Math.floor(offset / 3) * 4, Math.ceil((offset + length) / 3) * 4);
+  return strToU8(atob(groups), IS_LATIN_1).subarray(offset % 3, (offset % 3) + length);
 }
 
 export function createFakeFiles({ storage } = {}) {
   const store = createFakeStore({ stagedNames: [] }, { name: 'files', storage });
 
   return {
-    readBytes,
+    getSizeBytes: async (file) => file.sizeBytes,
+    readBytes: async (file, range) => readFakeFile(file, range),
     async stageFile(file) {
       store.setState(({ stagedNames }) => ({ stagedNames: [...stagedNames, file.name] }));
       return file;
@@ -32,7 +37,7 @@ export function createFakeFiles({ storage } = {}) {
       }));
     },
     async createFormPart(file) {
-      return new File([await readBytes(file)], file.name, { type: file.mimeType });
+      return new File([readFakeFile(file)], file.name, { type: file.mimeType });
     },
     writeTemporaryFile: async (file) => createFakeFile(file),
     async downloadFile({ name, mimeType, url, headers }) {

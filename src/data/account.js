@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { accountTasks } from './accountTasks';
 import { createAccountApi } from './api/apiClient';
+import { createFileImport } from './files/fileImport';
 import { getProfile } from './profile';
 import { createQueryClient } from './queries/queryClient';
 import { createQueryPersistence } from './queries/queryPersistence';
@@ -31,7 +32,8 @@ export async function openAccount({ user, platform, publicApi, auth, recordings 
     realtime: createRealtimeClient({ apiUrl: platform.config.apiUrl, tokens }),
   };
   const writeQueue = createWriteQueue({ userId, handlers: writeHandlers, context });
-  const account = { ...context, writeQueue };
+  const fileImport = createFileImport({ ...context, writeQueue });
+  const account = { ...context, writeQueue, fileImport };
 
   await Promise.all([
     writeQueue.load(),
@@ -47,6 +49,7 @@ export async function openAccount({ user, platform, publicApi, auth, recordings 
       queryPersistence.start(),
       writeQueue.start(),
       account.realtime.start(),
+      fileImport.cancel,
       ...accountTasks.map((startTask) => startTask(account)),
     ];
     return function stop() {

@@ -5,7 +5,8 @@ import {
   downloadFile,
   exists,
   mkdir,
-  readFile,
+  read,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -49,8 +50,12 @@ export const files = {
     if (await exists(path)) await unlink(path);
   },
 
-  async readBytes(file) {
-    const binaryText = atob(await readFile(resolvePath(file), 'base64'));
+  async getSizeBytes(file) {
+    return file.sizeBytes ?? (await stat(resolvePath(file))).size;
+  },
+
+  async readBytes(file, { offset, length }) {
+    const binaryText = atob(await read(resolvePath(file), length, offset, 'base64'));
     const bytes = new Uint8Array(binaryText.length);
     for (let index = 0; index < bytes.length; index += 1) {
       bytes[index] = binaryText.charCodeAt(index);
@@ -74,7 +79,8 @@ export const files = {
     const download = downloadFile({ fromUrl: url, toFile: path, headers });
     const { statusCode, bytesWritten } = await download.promise;
     if (statusCode !== 200) {
-      throw new Error(`Download of "${name}" failed with HTTP status ${statusCode}`);
+      const error = new Error(`Download of "${name}" failed with HTTP status ${statusCode}`);
+      throw Object.assign(error, { status: statusCode });
     }
     return { uri: convertPathToUri(path), name, mimeType, sizeBytes: bytesWritten };
   },

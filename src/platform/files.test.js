@@ -2,7 +2,8 @@ import {
   copyFile,
   downloadFile,
   exists,
-  readFile,
+  read,
+  stat,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
@@ -16,7 +17,8 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   downloadFile: jest.fn(),
   exists: jest.fn(),
   mkdir: jest.fn(),
-  readFile: jest.fn(),
+  read: jest.fn(),
+  stat: jest.fn(),
   unlink: jest.fn(),
   writeFile: jest.fn(),
 }));
@@ -69,18 +71,26 @@ test.each([
 });
 
 test('readBytes preserves bytes above 127', async () => {
-  readFile.mockResolvedValue('AH+A/w==');
+  read.mockResolvedValue('AH+A/w==');
 
-  expect(await files.readBytes(PHOTO)).toEqual(Uint8Array.of(0, 127, 128, 255));
+  expect(await files.readBytes(PHOTO, { offset: 0, length: 4 })).toEqual(
+    Uint8Array.of(0, 127, 128, 255),
+  );
 });
 
 test('readBytes passes a content URI unchanged', async () => {
-  readFile.mockResolvedValue('');
+  read.mockResolvedValue('');
   const uri = 'content://downloads/document/raw%3Arun.fit';
 
-  await files.readBytes({ uri });
+  await files.readBytes({ uri }, { offset: 100, length: 4 });
 
-  expect(readFile).toHaveBeenCalledWith(uri, 'base64');
+  expect(read).toHaveBeenCalledWith(uri, 4, 100, 'base64');
+});
+
+test('getSizeBytes asks the file system when the picker gave no size', async () => {
+  stat.mockResolvedValue({ size: 2048 });
+
+  expect(await files.getSizeBytes(PHOTO)).toBe(2048);
 });
 
 test('separators in a file name do not leave the exports directory', async () => {
@@ -105,5 +115,5 @@ test('downloadFile sends the headers and resolves the file', async () => {
 test('downloadFile rejects on an error status', async () => {
   downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 401 }) });
 
-  await expect(files.downloadFile(DOWNLOAD)).rejects.toThrow('HTTP status 401');
+  await expect(files.downloadFile(DOWNLOAD)).rejects.toMatchObject({ status: 401 });
 });

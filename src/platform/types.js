@@ -168,10 +168,13 @@
  * @typedef {object} Files
  * @property {(file: LocalFile) => Promise<LocalFile>} stageFile Copies it to durable storage.
  * @property {(file: LocalFile) => Promise<void>} removeFile
- * @property {(file: LocalFile) => Promise<Uint8Array>} readBytes
+ * @property {(file: LocalFile) => Promise<number>} getSizeBytes
+ * @property {(file: LocalFile, range: { offset: number, length: number }) => Promise<Uint8Array>} readBytes
+ *   `range` lies within the file. The result may be shorter than `length`.
  * @property {(file: LocalFile) => Promise<object>} createFormPart A value for `FormData.append`.
  * @property {(file: { name: string, mimeType: string, text: string }) => Promise<LocalFile>} writeTemporaryFile
  * @property {(file: { name: string, mimeType: string, url: string, headers: object }) => Promise<LocalFile>} downloadFile
+ *   When the server refuses, the error has its HTTP `status`.
  */
 
 /**

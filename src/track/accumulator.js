@@ -7,7 +7,7 @@ import { buildTrack } from './segments';
 const MIN_ALTITUDE_M = -450;
 const MAX_ALTITUDE_M = 9000;
 
-function normalizeAltitude(altM) {
+export function normalizeAltitude(altM) {
   return Number.isFinite(altM) && altM >= MIN_ALTITUDE_M && altM <= MAX_ALTITUDE_M ? altM : null;
 }
 

@@ -3,16 +3,11 @@ import { toBatches } from '../../track/batches';
 import fieldLimits from '../api/fieldLimits.json';
 import { cacheSession } from './sessionCache';
 import { getSessionSubject } from './sessionView';
+import { getFixedOffsetZone, getPhoneOffsetMinutes } from './timeZones';
 
 /** A title read from an imported file can have any length. */
 function truncateTitle(title) {
   return [...(title ?? '')].slice(0, fieldLimits.SessionFinish.title.maxLength).join('');
-}
-
-/** The zone with the phone's offset at `instant`, to the hour. An Etc zone counts westward. */
-function getFixedOffsetZone(instant) {
-  const hoursWest = Math.round(new Date(instant).getTimezoneOffset() / 60);
-  return `Etc/GMT${hoursWest < 0 ? '' : '+'}${hoursWest}`;
 }
 
 async function startUpload(api, endpoint, { startedAt, timeZone }) {
@@ -21,7 +16,10 @@ async function startUpload(api, endpoint, { startedAt, timeZone }) {
   } catch (error) {
     // A phone can report a zone that the server does not know, and no retry would change that.
     if (!error.fields?.timeZone) throw error;
-    await api.put(endpoint, { startedAt, timeZone: getFixedOffsetZone(startedAt) });
+    await api.put(endpoint, {
+      startedAt,
+      timeZone: getFixedOffsetZone(getPhoneOffsetMinutes(startedAt)),
+    });
   }
 }
 

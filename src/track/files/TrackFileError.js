@@ -11,6 +11,7 @@ const MESSAGES = {
   unknown_format: 'file is not GPX, TCX or FIT',
   unsupported_encoding: 'file is encoded as UTF-16; expected UTF-8',
   malformed: 'file is truncated or malformed',
+  encrypted: 'entry is encrypted',
   nested_archive: 'entry is a ZIP archive inside a ZIP archive',
   no_track_files: 'archive has no GPX, TCX or FIT entry',
   no_positions: 'file has no track or route with positions',

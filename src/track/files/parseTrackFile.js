@@ -7,6 +7,7 @@ import { filterFixes, hasPosition, hasTime } from './legs';
 import { findMentionedMode } from './sports';
 import { TrackFileError } from './TrackFileError';
 import { parseXml } from './xml';
+import { isZipArchive } from './zip';
 
 /**
  * One result of a file. Exactly one property is set.
@@ -16,10 +17,6 @@ import { parseXml } from './xml';
  * @property {object} [route] `{ name, sport, coordinates, distanceM }`; `sport` may be null.
  * @property {TrackFileError} [error]
  */
-
-export function isZipArchive(bytes) {
-  return hasSignature(bytes, 'PK\x03\x04');
-}
 
 /** The content decides the format, because pickers and downloads change file names. */
 async function parseLegs(fileBytes, yieldControl) {
