@@ -5,6 +5,7 @@ import { startEventSync } from './events';
 import { startFeedSync } from './feed/feedSync';
 import { startGoalSync } from './goals/goalCache';
 import { startInboxSync, startPushDisplay, startPushRegistration } from './notifications';
+import { startOffRouteAlerts } from './offRouteAlerts';
 import { startPlanSync } from './plans/planCache';
 import { startPlanReminders } from './plans/planReminders';
 import { startProfileSync } from './profile';
@@ -27,6 +28,7 @@ export const accountTasks = [
   startGoalSync,
   startFeedSync,
   startInboxSync,
+  startOffRouteAlerts,
   startPlanReminders,
   startPlanSync,
   startPresenceSender,

@@ -12,6 +12,7 @@ import { BackgroundLocationNotice } from './BackgroundLocationNotice';
 import { FooterNote } from './FooterNote';
 import { PlanRow } from './PlanRow';
 import { RecordPanel } from './RecordPanel';
+import { RouteChoiceRow } from './RouteChoiceRow';
 import { StartButton } from './StartButton';
 
 export function ReadyPanel({ mode, details, permission }) {
@@ -38,6 +39,7 @@ export function ReadyPanel({ mode, details, permission }) {
       {!permission.isMissing && (
         <View>
           <PlanRow planId={details.plannedRunId} />
+          <RouteChoiceRow routeId={details.routeId} />
           <ToggleRow
             icon={CirclePause}
             title={t('record.autoPause')}

@@ -13,14 +13,15 @@ import { mapColors } from '../../theme/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
 import { LiveMap } from './LiveMap';
 import { LocationPlaceholder } from './LocationPlaceholder';
+import { GUIDANCE_HEIGHT, RouteGuidance } from './RouteGuidance';
 import { StatusTag } from './StatusTag';
 import { useGpsSignal } from './useGpsSignal';
 import { useRecordCamera } from './useRecordCamera';
 
 const MIN_VISIBLE_HEIGHT = 96;
 
-/** The area above the panel. `routeCoordinates`, which must be memoized, is a route to follow. */
-export function RecordMap({ permission, routeCoordinates }) {
+/** The area above the panel. A `route` to follow comes with its memoized `routeCoordinates`. */
+export function RecordMap({ permission, route, routeCoordinates }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const barTop = useContentInsets().top + spacing.sm;
@@ -29,6 +30,7 @@ export function RecordMap({ permission, routeCoordinates }) {
   const position = permission.isMissing ? null : (gps.position ?? points.at(-1));
   const camera = useRecordCamera({ position, points, routeCoordinates });
   const barBottom = barTop + MIN_TARGET_SIZE;
+  const hasGuidance = Boolean(route) && points.length > 0;
   const isFollowing = camera.view === 'follow';
 
   return (
@@ -41,7 +43,7 @@ export function RecordMap({ permission, routeCoordinates }) {
           padding={{
             top: barBottom + spacing.md,
             right: spacing.xl,
-            bottom: radii.sheet + spacing.lg,
+            bottom: radii.sheet + spacing.lg + (hasGuidance ? GUIDANCE_HEIGHT : 0),
             left: spacing.xl,
           }}
           onPan={camera.releaseCamera}
@@ -54,6 +56,7 @@ export function RecordMap({ permission, routeCoordinates }) {
           style={{ marginTop: barBottom, marginBottom: radii.sheet }}
         />
       )}
+      {hasGuidance && <RouteGuidance route={route} coordinates={routeCoordinates} />}
       <Row isSpread gap={spacing.xs} style={[styles.bar, { top: barTop }]}>
         <IconButton
           icon={ChevronDown}

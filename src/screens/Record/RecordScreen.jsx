@@ -8,6 +8,7 @@ import { ActivePanel } from './ActivePanel';
 import { Countdown } from './Countdown';
 import { ReadyPanel } from './ReadyPanel';
 import { RecordMap } from './RecordMap';
+import { useFollowedRoute } from './useFollowedRoute';
 import { useLocationPermission } from './useLocationPermission';
 
 /** Returns the ID of a session that was saved while this screen was on top, or null. */
@@ -26,6 +27,7 @@ function useSavedSessionId() {
 export function RecordScreen({ navigation, route }) {
   const [lastMode] = useSetting('lastMode');
   const { mode = lastMode, ...details } = route.params ?? {};
+  const { followedRoute, routeCoordinates } = useFollowedRoute(details.routeId);
   const permission = useLocationPermission();
   const hasSession = useRecorderState((state) => state.sessionId !== null);
   const countdownS = useCountdownS();
@@ -40,8 +42,14 @@ export function RecordScreen({ navigation, route }) {
     <Screen tone="dark" isFullBleed hasOfflineBanner={false}>
       {/* The map stays mounted under the countdown, so that its tiles do not load again. */}
       <View aria-hidden={countdownS > 0} style={styles.content}>
-        <RecordMap permission={permission} />
-        {!hasSession && <ReadyPanel mode={mode} details={details} permission={permission} />}
+        <RecordMap
+          permission={permission}
+          route={followedRoute}
+          routeCoordinates={routeCoordinates}
+        />
+        {!hasSession && (
+          <ReadyPanel mode={mode} details={{ ...details, followedRoute }} permission={permission} />
+        )}
         {hasSession && countdownS === 0 && <ActivePanel permission={permission} />}
       </View>
       {countdownS > 0 && <Countdown mode={mode} remainingS={countdownS} />}

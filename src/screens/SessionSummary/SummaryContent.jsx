@@ -11,6 +11,7 @@ import { getSessionTitle } from '../../format/sessions';
 import { spacing } from '../../theme/metrics';
 import { MIN_POINT_COUNT } from '../../track/limits';
 import { SessionGoalCard } from '../Goals/SessionGoalCard';
+import { SessionRouteRows } from '../Routes/SessionRouteRows';
 import { ShareImageButton } from '../ShareSession/ShareImageButton';
 import { ShareToFeedButton } from '../ShareSession/ShareToFeedButton';
 import { DiscardRow } from './DiscardRow';
@@ -50,6 +51,7 @@ export function SummaryContent({ session, onDiscardStart }) {
         <EffortsCard efforts={session.bestEfforts} />
         <VisibilityControl session={session} />
         <View>
+          <SessionRouteRows session={session} />
           {canTrim && (
             <TrimRow
               session={session}
