@@ -1,0 +1,36 @@
+import { test } from '../support/fixtures';
+import { pressProfileItem } from '../support/premium';
+import { captureQueryStates } from '../support/queryStates';
+import { getButton } from '../support/recording';
+import { createUser } from '../support/users';
+
+test('offer, pending and active', async ({ openApp, capture }) => {
+  const { page, failEndpoint } = await openApp({ user: await createUser() });
+  await pressProfileItem({ page }, 'Subscription');
+  await getButton(page, 'Go Premium').waitFor();
+  await capture('offer');
+
+  const restoreEndpoint = await failEndpoint('POST /subscription/receipts');
+  await getButton(page, 'Go Premium').click();
+  await page.getByText('Your purchase is saved').waitFor();
+  await capture('pending');
+
+  restoreEndpoint();
+  await page.getByText('Paid until').waitFor();
+  await capture('active');
+});
+
+test('loading, error and no products', async ({ openApp, capture }) => {
+  await captureQueryStates(
+    { openApp, capture },
+    {
+      user: await createUser(),
+      endpoint: 'GET /subscription',
+      async openScreen(device) {
+        await device.fakes.billing.setOutcome('unavailable');
+        await pressProfileItem(device, 'Subscription');
+      },
+      emptyText: 'Purchases are unavailable',
+    },
+  );
+});
