@@ -39,11 +39,11 @@ test('the demo crew', async ({ openApp, capture, page }) => {
   await capture('map-following');
   await getButton(page, 'Back').click();
 
+  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
+  await capture('detail-end');
   await getButton(page, 'Everyone, and earlier weeks').click();
   await capture('comparison');
   await getButton(page, 'Back').click();
-  await page.getByRole('switch').last().scrollIntoViewIfNeeded();
-  await capture('detail-end');
 
   await getButton(page, 'Invite').click();
   await capture('invite');

@@ -48,7 +48,7 @@ func (a *App) buildServices() api.Services {
 	s.Presence = presence.NewService(a.DB, a.Redis, a.Config.RedisPrefix, a.Hub, a.Jobs, a.Clock)
 	s.Accounts.OnProfileUpdate(s.Presence.HandleProfileUpdate)
 	s.Privacy.OnBlockChange(s.Presence.HandleBlockChange)
-	s.Crews = &crew.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Presence: s.Presence}
+	s.Crews = &crew.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications, Presence: s.Presence}
 	s.Athletes = athlete.NewService(a.DB)
 	s.Reports = report.NewService(a.DB, a.Limiter, a.Jobs, a.Mailer, a.Config.OperatorEmail)
 	s.Events = &event.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications}

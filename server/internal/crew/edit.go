@@ -3,6 +3,7 @@ package crew
 import (
 	"context"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -10,6 +11,7 @@ import (
 	"paceflock/server/internal/crew/membership"
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/validate"
 )
 
@@ -78,12 +80,24 @@ func (s *Service) Update(ctx context.Context, userID, crewID uuid.UUID, fields F
 		if wasPublic || !crew.IsPublic {
 			return nil
 		}
-		// The members agreed to show their position to invited people, not to anyone who joins.
-		if err := tx.Model(&model.CrewMember{}).Where("crew_id = ?", crewID).Update("shares_position", false).Error; err != nil {
-			return fmt.Errorf("stop position sharing: %w", err)
-		}
-		return s.notifyMembers(tx, crewID)
+		return s.handleBecamePublic(tx, crew)
 	})
+}
+
+// handleBecamePublic stops position sharing and tells the members, who agreed to be seen by invited
+// people only.
+func (s *Service) handleBecamePublic(tx *gorm.DB, crew model.Crew) error {
+	if err := tx.Model(&model.CrewMember{}).Where("crew_id = ?", crew.ID).Update("shares_position", false).Error; err != nil {
+		return fmt.Errorf("stop position sharing: %w", err)
+	}
+	memberIDs, err := membership.ListMemberIDs(tx, crew.ID)
+	if err != nil {
+		return err
+	}
+	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessage, nil)
+	otherIDs := slices.DeleteFunc(slices.Clone(memberIDs), func(id uuid.UUID) bool { return id == crew.OwnerID })
+	return s.notifyMembers(tx, crew.ID, otherIDs, crew.Name+" is now public",
+		"Anyone can join and see your Crew sessions. You’re off its live map until you turn that back on.")
 }
 
 // Delete deletes a crew that the user owns.
@@ -105,9 +119,11 @@ func (s *Service) deleteCrew(tx *gorm.DB, crewID uuid.UUID) error {
 			return fmt.Errorf("run crew deletion hook: %w", err)
 		}
 	}
-	if err := s.notifyMembers(tx, crewID); err != nil {
+	memberIDs, err := membership.ListMemberIDs(tx, crewID)
+	if err != nil {
 		return err
 	}
+	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessage, nil)
 	if err := tx.Delete(&model.Crew{ID: crewID}).Error; err != nil {
 		return fmt.Errorf("delete crew: %w", err)
 	}
@@ -138,11 +154,8 @@ func saveCrew(tx *gorm.DB, crew *model.Crew) error {
 	return nil
 }
 
-func (s *Service) notifyMembers(tx *gorm.DB, crewID uuid.UUID) error {
-	memberIDs, err := membership.ListMemberIDs(tx, crewID)
-	if err != nil {
-		return err
-	}
-	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessage, nil)
-	return nil
+// notifyMembers names no actor, so the notification also reaches members who blocked the owner.
+func (s *Service) notifyMembers(tx *gorm.DB, crewID uuid.UUID, userIDs []uuid.UUID, title, body string) error {
+	content := notification.Content{Kind: notification.KindCrew, CrewID: &crewID, Title: title, Body: body, Path: "crews/" + crewID.String()}
+	return s.Notifications.Notify(tx, content, userIDs...)
 }

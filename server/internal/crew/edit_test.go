@@ -14,6 +14,7 @@ import (
 	"paceflock/server/internal/apitest"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/crew/membership"
+	"paceflock/server/internal/notification/notificationtest"
 )
 
 func TestNewCrewIsPrivateAndOwnedByItsCreator(t *testing.T) {
@@ -60,6 +61,18 @@ func TestMakingCrewPublicStopsPositionSharing(t *testing.T) {
 	f.ana.Patch(f.path, apitest.JSON{"isPublic": true}).RequireStatus(http.StatusOK)
 
 	assert.False(t, *f.getCrew(f.ben).SharesPosition)
+}
+
+func TestMakingCrewPublicNotifiesOtherMembers(t *testing.T) {
+	t.Parallel()
+	f := newPrivateFixture(t)
+
+	f.ana.Patch(f.path, apitest.JSON{"isPublic": true}).RequireStatus(http.StatusOK)
+
+	inbox := notificationtest.ListInbox(f.ben)
+	require.Len(t, inbox, 1)
+	assert.Equal(t, "Dawn Patrol is now public", inbox[0].Title)
+	assert.Empty(t, notificationtest.ListInbox(f.ana))
 }
 
 func TestMakingCrewPrivateDoesNotStartPositionSharing(t *testing.T) {

@@ -59,6 +59,9 @@ func (s *Service) TransferOwnership(ctx context.Context, userID, crewID, newOwne
 		if !isMember {
 			return apperror.NotFound("member")
 		}
+		if newOwnerID == userID {
+			return nil
+		}
 		return s.setOwner(tx, &crew, newOwnerID)
 	})
 }
@@ -101,7 +104,10 @@ func (s *Service) forceLeave(tx *gorm.DB, crew model.Crew, userID uuid.UUID) err
 func (s *Service) setOwner(tx *gorm.DB, crew *model.Crew, ownerID uuid.UUID) error {
 	s.Hub.PublishAfterCommit(tx, []uuid.UUID{crew.OwnerID, ownerID}, changedMessage, nil)
 	crew.OwnerID = ownerID
-	return saveCrew(tx, crew)
+	if err := saveCrew(tx, crew); err != nil {
+		return err
+	}
+	return s.notifyMembers(tx, crew.ID, []uuid.UUID{ownerID}, "You now run "+crew.Name, "You can edit the crew and manage its members.")
 }
 
 func (s *Service) deleteMember(tx *gorm.DB, crew model.Crew, userID uuid.UUID) error {

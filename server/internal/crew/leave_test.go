@@ -14,6 +14,7 @@ import (
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/crew/crewtest"
 	"paceflock/server/internal/database"
+	"paceflock/server/internal/notification/notificationtest"
 )
 
 func TestMemberWhoLeftCanJoinAgain(t *testing.T) {
@@ -36,6 +37,17 @@ func TestOwnerCanLeaveOnlyAfterTransfer(t *testing.T) {
 
 	f.ana.Delete(f.path + "/membership").RequireStatus(http.StatusNoContent)
 	assert.Equal(t, oapi.CrewRoleOwner, *f.getCrew(f.ben).Role)
+}
+
+func TestNewOwnerIsNotified(t *testing.T) {
+	t.Parallel()
+	f := newPrivateFixture(t)
+
+	f.ana.Put(f.path+"/owner", apitest.JSON{"userId": f.ben.ID}).RequireStatus(http.StatusOK)
+
+	inbox := notificationtest.ListInbox(f.ben)
+	require.Len(t, inbox, 1)
+	assert.Equal(t, "You now run Dawn Patrol", inbox[0].Title)
 }
 
 func TestTransferAndRemovalNeedMember(t *testing.T) {

@@ -12,6 +12,7 @@ import (
 
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/model"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/presence"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/ratelimit"
@@ -24,10 +25,11 @@ const changedMessage = "crews.changed"
 
 // Service creates, finds and manages crews.
 type Service struct {
-	DB       *gorm.DB
-	Limiter  *ratelimit.Limiter
-	Hub      *realtime.Hub
-	Presence *presence.Service
+	DB            *gorm.DB
+	Limiter       *ratelimit.Limiter
+	Hub           *realtime.Hub
+	Notifications *notification.Service
+	Presence      *presence.Service
 
 	hooks []Hook
 }

@@ -49,4 +49,4 @@ export function WeekSection({ crewId, query }) {
   );
 }
 
-const styles = StyleSheet.create({ section: { gap: spacing.sm, marginTop: spacing.sm } });
+const styles = StyleSheet.create({ section: { gap: spacing.sm } });
