@@ -43,6 +43,7 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 		s.seedGoals,
 		s.seedPlans,
 		s.seedFeed,
+		s.seedRoutes,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {
