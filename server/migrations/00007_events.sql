@@ -15,7 +15,7 @@ CREATE TABLE event_series (
     meet_label           text NOT NULL,
     target_distance_m    double precision NOT NULL,
     target_pace_s_per_km double precision,
-    route_id             uuid,
+    route_id             uuid REFERENCES shared_routes ON DELETE SET NULL,
     visibility           text NOT NULL,
     max_attendees        integer,
     anchor_start_at      timestamptz NOT NULL,
@@ -26,6 +26,7 @@ CREATE TABLE event_series (
 
 CREATE INDEX event_series_host_id_idx ON event_series (host_id);
 CREATE INDEX event_series_crew_id_idx ON event_series (crew_id);
+CREATE INDEX event_series_route_id_idx ON event_series (route_id) WHERE route_id IS NOT NULL;
 CREATE INDEX event_series_next_start_at_idx ON event_series (next_start_at);
 
 CREATE TABLE events (
@@ -42,7 +43,7 @@ CREATE TABLE events (
     meet_label           text NOT NULL,
     target_distance_m    double precision NOT NULL CHECK (target_distance_m > 0),
     target_pace_s_per_km double precision CHECK (target_pace_s_per_km > 0),
-    route_id             uuid,
+    route_id             uuid REFERENCES shared_routes ON DELETE SET NULL,
     visibility           text NOT NULL CHECK (visibility IN ('crew', 'public')),
     max_attendees        integer CHECK (max_attendees > 0),
     start_at             timestamptz NOT NULL,
@@ -54,6 +55,7 @@ CREATE TABLE events (
 
 CREATE INDEX events_host_id_idx ON events (host_id, start_at);
 CREATE INDEX events_crew_id_idx ON events (crew_id, start_at, id);
+CREATE INDEX events_route_id_idx ON events (route_id) WHERE route_id IS NOT NULL;
 CREATE UNIQUE INDEX events_series_id_idx ON events (series_id, week_index) WHERE series_id IS NOT NULL;
 -- Finds the events around a point in the order of their start, with no sort.
 CREATE INDEX events_nearby_idx ON events USING gist (meet_point, start_at) WHERE visibility = 'public' AND NOT is_cancelled;

@@ -51,8 +51,9 @@ func (a *App) buildServices() api.Services {
 	s.Crews = &crew.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications, Presence: s.Presence}
 	s.Athletes = athlete.NewService(a.DB)
 	s.Reports = report.NewService(a.DB, a.Limiter, a.Jobs, a.Mailer, a.Config.OperatorEmail)
-	s.Events = &event.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications}
+	s.Events = &event.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications, Routes: s.Routes}
 	s.Events.RegisterJobs(a.Jobs)
+	s.Routes.AddAccessRule(s.Events.MatchHostedRoute)
 	s.Crews.AddHook(crew.Hook{OnMemberExit: s.Events.HandleMemberExit, OnDelete: s.Events.HandleCrewDeletion})
 	s.Reports.RegisterSubject(model.ReportEvent, s.Events.FindReportSubject)
 	s.Privacy.OnBlockChange(s.Events.HandleBlockChange)

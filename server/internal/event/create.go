@@ -39,6 +39,9 @@ func (s *Service) Create(ctx context.Context, draft Draft) (*View, error) {
 		if err := checkHostMembership(tx, event); err != nil {
 			return err
 		}
+		if err := s.shareRoute(tx, event.HostID, model.EventDetails{}, event.EventDetails); err != nil {
+			return err
+		}
 		if draft.RepeatsWeekly {
 			if err := s.createSeries(tx, &event); err != nil {
 				return err

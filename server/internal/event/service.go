@@ -14,6 +14,7 @@ import (
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/ratelimit"
 	"paceflock/server/internal/realtime"
+	"paceflock/server/internal/route"
 )
 
 // Service holds the rules and queries of events.
@@ -23,6 +24,7 @@ type Service struct {
 	Limiter       *ratelimit.Limiter
 	Hub           *realtime.Hub
 	Notifications *notification.Service
+	Routes        *route.Service
 }
 
 // RegisterJobs defines the periodic job that creates the coming weeks of weekly events.

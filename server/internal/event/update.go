@@ -36,14 +36,14 @@ func (s *Service) Update(ctx context.Context, userID uuid.UUID, target Target, u
 		if err := s.checkUpcoming(view); err != nil {
 			return err
 		}
-		first, err := s.reviseEvent(tx, view.Event, update)
+		first, err := s.reviseEvent(tx, userID, view.Event, update)
 		if err != nil {
 			return err
 		}
 
 		revisions := []revision{first}
 		if target.IncludesLaterWeeks && view.SeriesID != nil {
-			later, err := s.reviseLaterWeeks(tx, view.Event, update)
+			later, err := s.reviseLaterWeeks(tx, userID, view.Event, update)
 			if err != nil {
 				return err
 			}
@@ -58,13 +58,17 @@ func (s *Service) Update(ctx context.Context, userID uuid.UUID, target Target, u
 }
 
 // reviseLaterWeeks applies update to the occurrences after first, and to the template of future ones.
-func (s *Service) reviseLaterWeeks(tx *gorm.DB, first model.Event, update Update) ([]revision, error) {
+func (s *Service) reviseLaterWeeks(tx *gorm.DB, userID uuid.UUID, first model.Event, update Update) ([]revision, error) {
 	series, err := lockSeries(tx, *first.SeriesID)
 	if err != nil {
 		return nil, err
 	}
+	previousDetails := series.EventDetails
 	update.EditDetails(&series.EventDetails)
 	if err := normalizeDetails(&series.EventDetails); err != nil {
+		return nil, err
+	}
+	if err := s.shareRoute(tx, userID, previousDetails, series.EventDetails); err != nil {
 		return nil, err
 	}
 	if update.StartAt != nil {
@@ -85,14 +89,14 @@ func (s *Service) reviseLaterWeeks(tx *gorm.DB, first model.Event, update Update
 			}
 			weekUpdate.StartAt = &startAt
 		}
-		if revisions[index], err = s.reviseEvent(tx, event, weekUpdate); err != nil {
+		if revisions[index], err = s.reviseEvent(tx, userID, event, weekUpdate); err != nil {
 			return nil, err
 		}
 	}
 	return revisions, s.extendSeries(tx, series)
 }
 
-func (s *Service) reviseEvent(tx *gorm.DB, previous model.Event, update Update) (revision, error) {
+func (s *Service) reviseEvent(tx *gorm.DB, userID uuid.UUID, previous model.Event, update Update) (revision, error) {
 	updated := previous
 	if update.StartAt != nil {
 		if err := validateStart(*update.StartAt, s.Clock.Now()); err != nil {
@@ -105,6 +109,9 @@ func (s *Service) reviseEvent(tx *gorm.DB, previous model.Event, update Update) 
 		return revision{}, err
 	}
 	if err := checkAttendeesFit(tx, updated); err != nil {
+		return revision{}, err
+	}
+	if err := s.shareRoute(tx, userID, previous.EventDetails, updated.EventDetails); err != nil {
 		return revision{}, err
 	}
 	if err := tx.Save(&updated).Error; err != nil {

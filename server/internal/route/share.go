@@ -73,3 +73,12 @@ func (s *Service) PrepareSharing(tx *gorm.DB, userID, routeID uuid.UUID) (*model
 	}
 	return route, createSharedPart(tx, route, user)
 }
+
+// IsSharedWithCrew reports whether any member shares the route with the crew.
+func IsSharedWithCrew(db *gorm.DB, routeID, crewID uuid.UUID) (bool, error) {
+	var rowCount int64
+	if err := db.Model(&model.CrewRoute{}).Where("route_id = ? AND crew_id = ?", routeID, crewID).Count(&rowCount).Error; err != nil {
+		return false, fmt.Errorf("count shares: %w", err)
+	}
+	return rowCount > 0, nil
+}

@@ -9,17 +9,19 @@ import { Screen } from '../../components/Screen';
 import { showErrorToast } from '../../components/toast';
 import { useAccount } from '../../data/accountContext';
 import { getMeetingPoint } from '../../data/events';
+import { useRoute } from '../../data/hooks/routes';
 import { queryKeys } from '../../data/queries/queryKeys';
 import { formatDate, formatTime } from '../../format/dates';
 import { usePlatform } from '../../platformContext';
 import { palettes } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { EventLoader } from '../Events/EventLoader';
-import { MeetingPointMap } from '../Events/MeetingPointMap';
 import { Attendees } from './Attendees';
 import { EventFacts } from './EventFacts';
 import { EventHeading } from './EventHeading';
+import { EventMap } from './EventMap';
 import { EventMenu } from './EventMenu';
+import { EventRoute } from './EventRoute';
 import { listMenuActions } from './listMenuActions';
 import { RsvpFooter } from './RsvpFooter';
 
@@ -32,6 +34,7 @@ function EventDetail({ event }) {
   const { queryClient, userId } = useAccount();
   const { height } = useWindowDimensions();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const route = useRoute(event.routeId).data;
   const actionNames = listMenuActions(event, userId);
 
   function shareEvent() {
@@ -48,7 +51,8 @@ function EventDetail({ event }) {
       <HeroScrollContent
         title={event.title}
         hero={
-          <MeetingPointMap
+          <EventMap
+            route={route}
             point={getMeetingPoint(event)}
             padding={MAP_PADDING}
             style={{ height: height * MAP_HEIGHT_FRACTION }}
@@ -76,9 +80,10 @@ function EventDetail({ event }) {
         bodyStyle={styles.body}
         onRefresh={() => queryClient.invalidateQueries({ queryKey: queryKeys.events })}
       >
-        <EventHeading event={event} />
+        <EventHeading event={event} route={route} />
         <EventFacts event={event} />
         <Attendees event={event} />
+        {route && <EventRoute route={route} />}
       </HeroScrollContent>
       <EventMenu
         event={event}

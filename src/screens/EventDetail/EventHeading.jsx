@@ -10,7 +10,7 @@ import { useUnitFormat } from '../../format/useUnitFormat';
 const MAX_HEADLINE_LENGTH = 32;
 
 /** What the event is, when it starts, its targets and its description. */
-export function EventHeading({ event }) {
+export function EventHeading({ event, route }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
   const { sport, startAt, targetDistanceM, targetPaceSPerKm } = event;
@@ -18,9 +18,15 @@ export function EventHeading({ event }) {
 
   const paceStat = unitFormat.getPaceStat(targetPaceSPerKm, sport);
   const durationMin = Math.ceil(((targetDistanceM / 1000) * targetPaceSPerKm) / 60);
-  const paceStats = targetPaceSPerKm
-    ? [paceStat, { label: t('events.detail.duration'), value: formatDuration(durationMin * 60) }]
-    : [{ ...paceStat, value: t('events.detail.anyPace') }];
+  const stats = [
+    unitFormat.getDistanceStat(targetDistanceM, 1),
+    targetPaceSPerKm ? paceStat : { ...paceStat, value: t('events.detail.anyPace') },
+  ];
+  if (route) {
+    stats.push(unitFormat.getElevationStat(route.elevGainM));
+  } else if (targetPaceSPerKm) {
+    stats.push({ label: t('events.detail.duration'), value: formatDuration(durationMin * 60) });
+  }
 
   return (
     <>
@@ -43,7 +49,7 @@ export function EventHeading({ event }) {
           {event.title}
         </Text>
       </View>
-      <StatRow stats={[unitFormat.getDistanceStat(targetDistanceM, 1), ...paceStats]} />
+      <StatRow stats={stats} />
       {Boolean(event.description) && (
         <Text selectable color="muted">
           {event.description}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { Button } from '../../components/Button';
@@ -11,9 +11,12 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { ScrollContent } from '../../components/ScrollContent';
 import { showToast } from '../../components/toast';
+import { useAccount } from '../../data/accountContext';
 import { getTextRules } from '../../data/api/fieldRules';
 import { useEventActions } from '../../data/hooks/events';
+import { useRoute } from '../../data/hooks/routes';
 import { EventLoader } from '../Events/EventLoader';
+import { useZonePrompt } from '../PrivacyZone/useZonePrompt';
 import { AudienceFields } from './AudienceFields';
 import { EffortFields } from './EffortFields';
 import {
@@ -22,6 +25,7 @@ import {
   getStoredEventValues,
   toEventFields,
 } from './eventForm';
+import { EventRouteField } from './EventRouteField';
 import { MeetingPointFields } from './MeetingPointFields';
 import { ScheduleFields } from './ScheduleFields';
 
@@ -33,6 +37,10 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
   const { submit, error, isSubmitting } = useSubmit(form, (values) =>
     onSubmit(values, formState.defaultValues),
   );
+  const { userId } = useAccount();
+  const zonePrompt = useZonePrompt();
+  const route = useRoute(useWatch({ control, name: 'routeId' })).data;
+  const revealsRoute = route?.ownerId === userId && !route.isPublic;
   // The form is long, so a field with an error may be out of view.
   const errorCount = Object.keys(formState.errors).length;
 
@@ -44,7 +52,11 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
           {errorCount > 0 && (
             <Notice message={t('events.editor.errorCount', { count: errorCount })} />
           )}
-          <Button title={submitTitle} isLoading={isSubmitting} onPress={submit} />
+          <Button
+            title={submitTitle}
+            isLoading={isSubmitting}
+            onPress={revealsRoute ? () => zonePrompt.confirmShare(submit) : submit}
+          />
         </>
       }
     >
@@ -59,6 +71,7 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
           returnKeyType="done"
         />
         <EffortFields form={form} />
+        <EventRouteField form={form} />
         <ScheduleFields control={control} event={event} />
         <MeetingPointFields control={control} />
         <AudienceFields control={control} event={event} />
@@ -72,6 +85,7 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
         />
       </ScrollContent>
       <UnsavedChangesGuard control={control} />
+      {zonePrompt.sheet}
     </Screen>
   );
 }
