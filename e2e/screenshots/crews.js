@@ -28,7 +28,11 @@ test('finding a crew', async ({ openApp, capture, page }) => {
 });
 
 test('the demo crew', async ({ openApp, capture, page }) => {
-  await openCrewsPane(await openApp({ user: await getDemoUser() }));
+  const device = await openApp({ user: await getDemoUser() });
+  await expect(page.getByText('Jonas and Priya are out now')).toBeVisible();
+  await capture('feed-row');
+
+  await openCrewsPane(device);
   await page.getByRole('button', { name: /^Dawn Patrol/ }).click();
   await expect(page.getByRole('button', { name: /^1st/ })).toBeVisible();
   await capture('detail');

@@ -2,9 +2,10 @@ import { queryKeys } from '../queries/queryKeys';
 
 /** Refetches everything whose visibility depends on the user's crews. */
 export function refetchCrewContent(queryClient) {
-  for (const name of ['crews', 'presence', 'events', 'posts', 'routes', 'athletes']) {
-    queryClient.invalidateQueries({ queryKey: queryKeys[name] });
-  }
+  const names = ['crews', 'presence', 'events', 'posts', 'routes', 'athletes'];
+  return Promise.all(
+    names.map((name) => queryClient.invalidateQueries({ queryKey: queryKeys[name] })),
+  );
 }
 
 /** Follows membership changes that a crew's owner or another device makes. */

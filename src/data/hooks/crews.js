@@ -106,12 +106,6 @@ export function useCrewActions(crewId) {
     transferOwnership: (userId) => applyResponse(api.put(`${endpoint}/owner`, { userId })),
     removeMember: (userId) => applyResponse(api.delete(`${endpoint}/members/${userId}`)),
     deleteBan: (userId) => applyResponse(api.delete(`${endpoint}/bans/${userId}`)),
-    /** For pull to refresh. */
-    refreshCrews: () =>
-      Promise.all(
-        [queryKeys.crews, queryKeys.presence, queryKeys.events].map((queryKey) =>
-          queryClient.invalidateQueries({ queryKey }),
-        ),
-      ),
+    refreshCrews: () => refetchCrewContent(queryClient),
   };
 }

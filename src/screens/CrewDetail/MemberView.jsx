@@ -14,6 +14,7 @@ import { useUnitFormat } from '../../format/useUnitFormat';
 import { getWeekStats } from '../CrewComparison/weekStats';
 import { CrewHero } from '../Crews/CrewHero';
 import { GroupRuns } from '../Events/GroupRuns';
+import { CrewRoutes } from '../Routes/CrewRoutes';
 import { AboutSection } from './AboutSection';
 import { ActiveNowSection } from './ActiveNowSection';
 import { CrewMenu } from './CrewMenu';
@@ -64,6 +65,7 @@ export function MemberView({ crew }) {
         )}
         <GroupRuns crewId={crew.id} canSchedule />
         <WeekSection crewId={crew.id} query={comparison} />
+        <CrewRoutes crewId={crew.id} />
         <AboutSection crew={crew} />
         <SharingSection crew={crew} />
       </HeroScrollContent>
