@@ -25,11 +25,11 @@ test('feed, comments and post', async ({ openApp, capture }) => {
   await page.keyboard.press('Escape');
 
   await card.hover();
-  await page.mouse.wheel(0, 1150);
+  await page.mouse.wheel(0, 650);
   await capture('scrolled');
 
   const { items } = await user.api.get('/feed');
-  await openLink(`paceflock://posts/${items[1].id}`);
+  await openLink(`paceflock://posts/${items[0].id}`);
   await page.getByRole('listitem').first().waitFor();
   await capture('post');
 });
@@ -95,6 +95,12 @@ test('long texts, hidden routes and offline', async ({ openApp, capture }) => {
   await capture('comments-offline');
   await page.keyboard.press('Escape');
   await capture('route-hidden');
+
+  await fakes.network.setOnline(true);
+  await page.getByText('Waiting to post').waitFor({ state: 'hidden' });
+  await createPost(owner, { distanceM: 2000, startedAt: Date.now() - 2 * 86_400_000 });
+  await page.getByRole('button', { name: 'New posts' }).waitFor();
+  await capture('new-posts');
 });
 
 test('share image', async ({ openApp, capture }) => {

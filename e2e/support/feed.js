@@ -1,3 +1,4 @@
+import { createCrew } from './crews';
 import { uploadSession } from './sessions';
 import { createUser } from './users';
 
@@ -5,8 +6,7 @@ import { createUser } from './users';
 export async function createCrewmates(ownerProfile) {
   const owner = await createUser({ displayName: 'Amara Okafor', ...ownerProfile });
   const viewer = await createUser({ displayName: 'Jonas Olsen' });
-  const { inviteCode } = await owner.api.post('/crews', { name: 'Early Birds', isPublic: false });
-  await viewer.api.post('/crews/join', { inviteCode });
+  await createCrew(owner, [viewer]);
   return { owner, viewer };
 }
 

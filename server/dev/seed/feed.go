@@ -18,8 +18,6 @@ const (
 	shareDelay   = 3 * time.Minute
 	// reactionPeriod is how long after a post its cheers and comments arrive.
 	reactionPeriod = 3 * time.Hour
-	// unreadAge is the age from which Maya has read her notifications.
-	unreadAge = 12 * time.Hour
 )
 
 // A conversation alternates between crewmates and the post's owner, and starts with a crewmate.
@@ -52,25 +50,55 @@ var conversationsBySport = map[track.Mode][]conversation{
 	},
 }
 
-// seedFeed fills Maya's feed with the latest sessions of Dawn Patrol.
+// seedFeed fills Maya's feed with the latest sessions of Dawn Patrol. Her own latest session is
+// left for her to share, and the notifications about her latest post are unread.
 func (s *seeder) seedFeed(ctx context.Context) error {
-	members := s.getCrew("Dawn Patrol").members
-	for index, shared := range selectPostedSessions(members) {
+	if err := s.recordRecentWorkouts(ctx); err != nil {
+		return err
+	}
+	maya, members := s.getAthlete("Maya"), s.getCrew("Dawn Patrol").members
+	var readUntil time.Time
+	for index, shared := range selectPostedSessions(members, maya.sessions[len(maya.sessions)-1].ID) {
 		s.clock.Set(shared.EndedAt.Add(shareDelay))
 		post, err := s.Services.Feed.CreatePost(ctx, shared.UserID, shared.ID)
 		if err != nil {
 			return fmt.Errorf("share %q: %w", shared.Title, err)
 		}
-		if err := s.addReactions(ctx, post, members, selectConversation(post, index)); err != nil {
+		if err := s.addReactions(ctx, post, index, members); err != nil {
 			return fmt.Errorf("react to %q: %w", shared.Title, err)
 		}
+		if shared.UserID == maya.ID && readUntil.IsZero() {
+			readUntil = post.PostedAt
+		}
 	}
-	return s.Services.Notifications.MarkRead(ctx, s.getAthlete("Maya").ID, s.now.Add(-unreadAge))
+	return s.Services.Notifications.MarkRead(ctx, maya.ID, readUntil)
+}
+
+// recordRecentWorkouts gives the feed a fresh run and ride at any time of day.
+func (s *seeder) recordRecentWorkouts(ctx context.Context) error {
+	courses, err := loadCourses()
+	if err != nil {
+		return err
+	}
+	for _, recent := range []struct {
+		firstName string
+		age       time.Duration
+		workout   workout
+	}{
+		{"Theo", 170 * time.Minute, workout{mode: track.ModeRide, routeName: harbourHalf, paceFactor: 0.46, titles: []string{"Tailwind all the way home"}}},
+		{"Amara", 100 * time.Minute, workout{mode: track.ModeRun, routeName: twoBridges, paceFactor: 0.86, titles: []string{"Two bridges, flat out"}}},
+	} {
+		scheduled := scheduledWorkout{recent.workout, s.now.Add(-recent.age).Truncate(time.Minute), model.SessionPublic}
+		if err := s.recordWorkout(ctx, s.getAthlete(recent.firstName), courses[scheduled.routeName], scheduled); err != nil {
+			return fmt.Errorf("record session of %s: %w", recent.firstName, err)
+		}
+	}
+	return nil
 }
 
 // selectPostedSessions returns sessions newest first, and skips those that would repeat the route
 // or the athlete of one of the two posts above them.
-func selectPostedSessions(members []*athlete) []demoSession {
+func selectPostedSessions(members []*athlete, excludedID uuid.UUID) []demoSession {
 	var candidates, selected []demoSession
 	for _, member := range members {
 		candidates = append(candidates, member.sessions...)
@@ -80,7 +108,8 @@ func selectPostedSessions(members []*athlete) []demoSession {
 		isRepeat := slices.ContainsFunc(selected[max(0, len(selected)-2):], func(previous demoSession) bool {
 			return previous.routeName == candidate.routeName || previous.UserID == candidate.UserID
 		})
-		if !isRepeat && candidate.Visibility != model.SessionPrivate && len(selected) < maxPostCount {
+		isShareable := candidate.Visibility != model.SessionPrivate && candidate.ID != excludedID
+		if isShareable && !isRepeat && len(selected) < maxPostCount {
 			selected = append(selected, candidate)
 		}
 	}
@@ -97,13 +126,20 @@ func selectConversation(post feed.PostView, postIndex int) conversation {
 	return choices[postIndex%len(choices)]
 }
 
-func (s *seeder) addReactions(ctx context.Context, post feed.PostView, members []*athlete, texts conversation) error {
-	crewmates := slices.DeleteFunc(slices.Clone(members), func(member *athlete) bool { return member.ID == post.Owner.ID })
+func (s *seeder) addReactions(ctx context.Context, post feed.PostView, postIndex int, members []*athlete) error {
+	maya := s.getAthlete("Maya")
+	crewmates := slices.DeleteFunc(slices.Clone(members), func(member *athlete) bool {
+		return member == maya || member.ID == post.Owner.ID
+	})
 	s.random.Shuffle(len(crewmates), func(i, j int) { crewmates[i], crewmates[j] = crewmates[j], crewmates[i] })
-	cheerCount := 2 + s.random.IntN(6) + 5*min(1, len(post.Session.NewBests))
-	interval := min(reactionPeriod, s.now.Sub(post.PostedAt)) / time.Duration(cheerCount+len(texts)+1)
+	cheerers := slices.Clone(crewmates[:2+s.random.IntN(6)+5*min(1, len(post.Session.NewBests))])
+	if postIndex%3 == 0 && post.Owner.ID != maya.ID {
+		cheerers = slices.Insert(cheerers, 0, maya)
+	}
+	texts := selectConversation(post, postIndex)
+	interval := min(reactionPeriod, s.now.Sub(post.PostedAt)) / time.Duration(len(cheerers)+len(texts)+1)
 
-	for _, crewmate := range crewmates[:cheerCount] {
+	for _, crewmate := range cheerers {
 		s.clock.Advance(interval)
 		if _, err := s.Services.Feed.SetCheer(ctx, crewmate.Summary(), post.Session.ID, true); err != nil {
 			return err

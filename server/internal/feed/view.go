@@ -2,10 +2,14 @@ package feed
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"maps"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
 	"paceflock/server/internal/apperror"
@@ -53,26 +57,29 @@ func (s *Service) GetPost(ctx context.Context, viewerID, postID uuid.UUID) (Post
 }
 
 // loadViews returns those of postIDs that the viewer may see, newest first. It takes five queries
-// for any number of posts.
+// for any number of posts. Some run concurrently, so db must not be a transaction.
 func loadViews(db *gorm.DB, viewerID uuid.UUID, postIDs []uuid.UUID) ([]PostView, error) {
 	rows, err := loadRows(db, viewerID, postIDs)
 	if err != nil || len(rows) == 0 {
 		return nil, err
 	}
-	sessions := make([]model.Session, len(rows))
+	sessions, views := make([]model.Session, len(rows)), make([]PostView, len(rows))
+	viewByID := make(map[uuid.UUID]*PostView, len(rows))
 	for index, row := range rows {
-		sessions[index] = row.Session
-	}
-	sessionViews, err := privacy.BuildViews(db, sessions)
-	if err != nil {
-		return nil, err
+		sessions[index], views[index].PostDetails = row.Session, row.PostDetails
+		viewByID[row.ID] = &views[index]
 	}
 
-	views := make([]PostView, len(rows))
-	for index, row := range rows {
-		views[index] = PostView{PostDetails: row.PostDetails, Session: sessionViews[index]}
+	var group errgroup.Group
+	group.Go(func() error { return addLatestReactions(db, viewerID, viewByID) })
+	sessionViews, err := privacy.BuildViews(db, sessions)
+	if err := errors.Join(err, group.Wait()); err != nil {
+		return nil, err
 	}
-	return views, addLatestReactions(db, viewerID, views)
+	for index, sessionView := range sessionViews {
+		views[index].Session = sessionView
+	}
+	return views, nil
 }
 
 func loadRows(db *gorm.DB, viewerID uuid.UUID, postIDs []uuid.UUID) ([]postRow, error) {
@@ -98,12 +105,8 @@ func loadRows(db *gorm.DB, viewerID uuid.UUID, postIDs []uuid.UUID) ([]postRow, 
 	return rows, nil
 }
 
-func addLatestReactions(db *gorm.DB, viewerID uuid.UUID, views []PostView) error {
-	postIDs := make([]uuid.UUID, len(views))
-	viewByID := make(map[uuid.UUID]*PostView, len(views))
-	for index, view := range views {
-		postIDs[index], viewByID[view.Session.ID] = view.Session.ID, &views[index]
-	}
+func addLatestReactions(db *gorm.DB, viewerID uuid.UUID, viewByID map[uuid.UUID]*PostView) error {
+	postIDs := slices.Collect(maps.Keys(viewByID))
 	selectLatest := func(table, order string, rowCount int) *gorm.DB {
 		latest := selectVisibleRows(db, viewerID, table).Where("post_id = posts.id").Order(order).Limit(rowCount)
 		rows := db.Table("posts, LATERAL (?) latest", latest).Select("latest.*").Where("posts.id IN ?", postIDs)

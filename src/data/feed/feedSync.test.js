@@ -125,6 +125,16 @@ test('a cheer of a removed post drops both the write and the post', async () => 
   expect(findCachedPost(queryClient, 'a')).toBeUndefined();
 });
 
+test("a share of a session that became private does not block the session's edits", async () => {
+  const { actions, request, getWrites, flushQueue } = createOfflineAccount();
+  request.mockRejectedValue(new ApiError({ status: 409, code: 'session_private' }));
+
+  await actions.shareSession({ id: 'b', title: 'Easy run', visibility: 'crew' });
+  await flushQueue();
+
+  expect(getWrites()).toEqual([]);
+});
+
 test('a rejected comment keeps its text and is not counted', async () => {
   const { actions, request, getShownPost, getWrites, flushQueue } = createOfflineAccount();
   request.mockRejectedValue(NOT_FOUND);

@@ -7,9 +7,26 @@ import {
   syncPost,
   updateCachedPost,
 } from '../feed/feedCache';
+import { queryKeys } from '../queries/queryKeys';
 
 function keepLatest(queuedPayload, nextPayload) {
   return nextPayload;
+}
+
+async function sendShare(sessionId, { api, queryClient }) {
+  try {
+    cacheNewPost(queryClient, await api.post('/posts', { sessionId }));
+  } catch (error) {
+    // Another device deleted the session or made it private, which supersedes the share. Keeping
+    // the write would block the session's later edits.
+    if (!['not_found', 'session_private'].includes(error.code)) throw error;
+    queryClient.invalidateQueries({ queryKey: queryKeys.sessions });
+  }
+}
+
+async function sendRemoval(sessionId, { api, queryClient }) {
+  await api.delete(`/posts/${sessionId}`).catch(ignoreNotFound);
+  updateCachedPost(queryClient, sessionId, () => null);
 }
 
 export const feedWrites = {
@@ -17,15 +34,8 @@ export const feedWrites = {
     getTitle: ({ title, isShared }) =>
       i18n.t(isShared ? 'feed.writes.share' : 'feed.writes.removePost', { title }),
     merge: keepLatest,
-    async send({ sessionId, isShared }, { api, queryClient }) {
-      // A session that was deleted on another device has nothing left to share or remove.
-      const request = isShared
-        ? api.post('/posts', { sessionId })
-        : api.delete(`/posts/${sessionId}`);
-      const post = await request.catch(ignoreNotFound);
-      if (post) cacheNewPost(queryClient, post);
-      else updateCachedPost(queryClient, sessionId, () => null);
-    },
+    send: ({ sessionId, isShared }, account) =>
+      isShared ? sendShare(sessionId, account) : sendRemoval(sessionId, account),
   },
 
   setCheer: {

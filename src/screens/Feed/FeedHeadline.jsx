@@ -1,14 +1,15 @@
 import { Headline } from '../../components/Headline';
 import { useMe } from '../../data/hooks/profile';
 import { getFirstName } from '../../format/text';
+import { GoalHeadline } from '../Goals/GoalHeadline';
 
 export function FeedHeadline({ hasPosts }) {
   const name = getFirstName(useMe().displayName);
+  const greetingKey = hasPosts ? 'feed.welcomeBack' : 'feed.welcome';
   return (
-    <Headline
-      i18nKey={hasPosts ? 'feed.welcomeBack' : 'feed.welcome'}
-      values={{ name }}
-      numberOfLines={3}
+    <GoalHeadline
+      name={name}
+      fallback={<Headline i18nKey={greetingKey} values={{ name }} numberOfLines={3} />}
     />
   );
 }

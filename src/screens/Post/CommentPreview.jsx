@@ -9,7 +9,7 @@ export function CommentPreview({ comment, onPress }) {
   return (
     <Touchable onPress={onPress} style={styles.preview}>
       <Text variant="caption" color="muted" numberOfLines={2}>
-        <Text variant="captionStrong">{`${getFirstName(comment.user.displayName)}  `}</Text>
+        <Text variant="captionStrong">{`${getFirstName(comment.user.displayName)}: `}</Text>
         {comment.text}
       </Text>
     </Touchable>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useNow } from '../../data/hooks/clock';
 import { formatTimeAgo } from '../../format/dates';
 import { joinDetails } from '../../format/text';
 import { MIN_TARGET_SIZE } from '../../theme/metrics';
@@ -11,6 +12,8 @@ import { MIN_TARGET_SIZE } from '../../theme/metrics';
 export function PostAuthor({ post: { user, session, createdAt, crewName } }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The card is memoized, so its age would otherwise never change.
+  useNow();
   return (
     <Touchable
       onPress={() => navigation.navigate('Athlete', { userId: user.id })}

@@ -2,10 +2,11 @@ import Shield from 'lucide-react-native/icons/shield';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EdgeFade } from '../../components/Gradients';
+import { EdgeFade, RadialGlow } from '../../components/Gradients';
 import { PolylineMap } from '../../components/map/PolylineMap';
-import { Tag } from '../../components/Tag';
-import { colors } from '../../theme/colors';
+import { Row } from '../../components/Row';
+import { Text } from '../../components/Text';
+import { colors, mapColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 
 // The top leaves room for the author.
@@ -24,28 +25,30 @@ export const PostMap = memo(function PostMap({ session: { polylines, sport, isCl
         isThumbnail
         style={StyleSheet.absoluteFill}
       />
+      {isFullyClipped && (
+        <View style={styles.placeholder}>
+          <RadialGlow color={colors.cobalt} opacity={0.7} />
+          <View>
+            <Shield size={48} color={mapColors.route} />
+          </View>
+        </View>
+      )}
       <EdgeFade edge="top" color={colors.charcoal} height={84} />
       <EdgeFade edge="bottom" color={colors.charcoal} height={24} />
       {isClipped && (
-        <Tag
-          icon={Shield}
-          title={t(isFullyClipped ? 'feed.post.fullyClipped' : 'feed.post.clipped')}
-          color="overlay"
-          style={isFullyClipped ? styles.centerTag : styles.cornerTag}
-        />
+        <Row gap={spacing.xs} style={styles.note}>
+          <Shield size={13} strokeWidth={2.5} color={mapColors.route} />
+          <Text variant="tag" color="accent" maxFontSizeMultiplier={1.2}>
+            {t(isFullyClipped ? 'feed.post.fullyClipped' : 'feed.post.clipped')}
+          </Text>
+        </Row>
       )}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
-  frame: { alignItems: 'center', justifyContent: 'center', width: '100%', aspectRatio: 1.56 },
-  centerTag: { marginTop: spacing.section },
-  cornerTag: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.sm,
-    paddingVertical: spacing.xs,
-    paddingHorizontal: 10,
-  },
+  frame: { width: '100%', aspectRatio: 1.56 },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center', marginTop: 40 },
+  note: { position: 'absolute', left: spacing.xl, bottom: 0 },
 });

@@ -13,7 +13,7 @@ const CONTOUR_LINE_WIDTH = 0.7;
 /** Outermost first. Each contour is a wide stroke of the track with its inside painted over. */
 const CONTOURS = Array.from({ length: CONTOUR_COUNT }, (_, index) => {
   const level = CONTOUR_COUNT - index;
-  return { strokeWidth: 10 + 16 * level + 1.6 * level ** 2, opacity: 0.06 + 0.026 * index };
+  return { strokeWidth: 10 + 16 * level + 1.6 * level ** 2, opacity: 0.08 + 0.032 * index };
 });
 
 /** The track inside contour lines. A wholly hidden track leaves the contours of a single point. */
