@@ -27,7 +27,11 @@ function measureJsonTrack(bytes) {
 async function measureImportedTracks(name, bytes) {
   const items = [];
   await readTrackSource(
-    { name, readBytes: async ({ offset, length }) => bytes.subarray(offset, offset + length) },
+    {
+      name,
+      sizeBytes: bytes.length,
+      readBytes: async ({ offset, length }) => bytes.subarray(offset, offset + length),
+    },
     { onItem: (item) => items.push(item) },
   );
 
