@@ -1,5 +1,6 @@
 import { fromBatches } from '../../track/batches';
 import { useAccount } from '../accountContext';
+import { ignoreNotFound } from '../api/ignoreNotFound';
 import { saveProfile } from '../profile';
 import { queryKeys } from '../queries/queryKeys';
 import { useApiQuery, usePagedQuery } from '../queries/useApiQuery';
@@ -9,11 +10,7 @@ function useHideableQuery(endpoint, queryOptions) {
   const { api } = useAccount();
   return useApiQuery(queryKeys.athletes, endpoint, {
     staleTime: 0,
-    queryFn: () =>
-      api.get(endpoint).catch((error) => {
-        if (error.code !== 'not_found') throw error;
-        return null;
-      }),
+    queryFn: () => api.get(endpoint).catch(ignoreNotFound),
     ...queryOptions,
   });
 }
