@@ -25,7 +25,7 @@ test('a year of runs', async ({ openApp, capture }) => {
     await uploadSession(user, {
       startedAt: Date.now() - daysAgo * DAY_MS,
       distanceM: 9500 - 13 * daysAgo + 1500 * Math.sin(daysAgo),
-      paceSPerKm: 300 + daysAgo / 6 + 12 * Math.sin(daysAgo * 1.7),
+      paceSPerKm: 300 + daysAgo / 6 + 9 * Math.sin(daysAgo ** 2),
     });
   }
   const { page } = await openApp({ user });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { openPersonalBests } from '../support/history';
-import { getButton } from '../support/recording';
+import { captureQueryStates } from '../support/queryStates';
 import { createUser, getDemoUser } from '../support/users';
 
 test('run and ride', async ({ openApp, capture }) => {
@@ -14,24 +14,13 @@ test('run and ride', async ({ openApp, capture }) => {
 });
 
 test('loading, error and empty', async ({ openApp, capture }) => {
-  let restoreEndpoint;
-  let releaseRequests;
-  const device = await openApp({
-    user: await createUser(),
-    async beforeLaunch({ failEndpoint, holdEndpoint }) {
-      restoreEndpoint = await failEndpoint('GET /best-efforts');
-      releaseRequests = await holdEndpoint('GET /best-efforts');
+  await captureQueryStates(
+    { openApp, capture },
+    {
+      user: await createUser(),
+      endpoint: 'GET /best-efforts',
+      openScreen: openPersonalBests,
+      emptyText: 'No bests yet',
     },
-  });
-  await openPersonalBests(device);
-  await capture('loading');
-
-  releaseRequests();
-  await expect(getButton(device.page, 'Retry')).toBeVisible();
-  await capture('error');
-
-  restoreEndpoint();
-  await getButton(device.page, 'Retry').click();
-  await expect(device.page.getByText('No bests yet')).toBeVisible();
-  await capture('empty');
+  );
 });

@@ -30,7 +30,7 @@ type Definition struct {
 func listDefinitions() []Definition {
 	const milestone, record = false, true
 	return []Definition{
-		{"longest_run", CategoryDistance, longestRunM, 1000, record, "Longest run", "", "Run farther than you ever have. It moves each time you do."},
+		{"longest_run", CategoryDistance, longestRunM, 1000, record, "Longest run", "", "Run farther than ever before."},
 		{"first_10k", CategoryDistance, longestRunM, 10_000, milestone, "First 10K", "10K", "Run a 10K in one session."},
 		{"first_half", CategoryDistance, longestRunM, 21_097.5, milestone, "First half", "21K", "Run a half marathon in one session."},
 		{"first_marathon", CategoryDistance, longestRunM, 42_195, milestone, "First marathon", "42K", "Run a marathon in one session."},
@@ -38,9 +38,9 @@ func listDefinitions() []Definition {
 		{"distance_500k", CategoryDistance, totalDistanceM, 500_000, milestone, "500 km club", "500", "Cover 500 km (310.7 mi) across all your sessions."},
 		{"everest", CategoryDistance, totalElevGainM, 8849, milestone, "Everest", "8849", "Climb the height of Mount Everest across all your sessions."},
 
-		{"fastest_5k", CategorySpeed, best5KS, 0, record, "Fastest 5K", "5K", "Run your fastest 5K. It moves each time you beat it."},
-		{"5k_in_25", CategorySpeed, best5KS, 25 * 60, milestone, "5K in 25", "25:00", "Run a 5K in 25 minutes or less."},
-		{"10k_in_50", CategorySpeed, best10KS, 50 * 60, milestone, "10K in 50", "50:00", "Run a 10K in 50 minutes or less."},
+		{"fastest_5k", CategorySpeed, best5KS, 0, record, "Fastest 5K", "5K", "Run a 5K faster than ever before."},
+		{"5k_in_25", CategorySpeed, best5KS, 25 * 60, milestone, "5K in 25", "25′", "Run a 5K in 25 minutes or less."},
+		{"10k_in_50", CategorySpeed, best10KS, 50 * 60, milestone, "10K in 50", "50′", "Run a 10K in 50 minutes or less."},
 		{"half_in_120", CategorySpeed, bestHalfS, 120 * 60, milestone, "Two-hour half", "2 h", "Run a half marathon in two hours or less."},
 
 		{"first_session", CategoryConsistency, sessionCount, 1, milestone, "Off the mark", "1st", "Finish your first run, walk or ride."},

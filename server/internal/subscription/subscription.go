@@ -56,6 +56,9 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (Status, erro
 
 // SubmitReceipt verifies receipt and assigns its subscription to the user.
 func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt string) (Status, error) {
+	if s.Verifier == nil {
+		return Status{}, newUnavailableError()
+	}
 	if err := s.allowVerification(ctx, userID); err != nil {
 		return Status{}, err
 	}
@@ -87,9 +90,6 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID uuid.UUID, receipt s
 
 // allowVerification guards the requests that reach the store, whose quota all users share.
 func (s *Service) allowVerification(ctx context.Context, userID uuid.UUID) error {
-	if s.Verifier == nil {
-		return newUnavailableError()
-	}
 	return s.Limiter.Allow(ctx, ratelimit.Rule{Name: "receipt verifications", Count: 60, Period: time.Hour}, userID.String())
 }
 

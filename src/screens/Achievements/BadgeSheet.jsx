@@ -113,6 +113,6 @@ const styles = StyleSheet.create({
     marginBottom: -spacing.md,
   },
   tags: { flexWrap: 'wrap', justifyContent: 'center' },
-  progress: { alignSelf: 'stretch', gap: spacing.sm },
+  progress: { alignSelf: 'stretch', gap: spacing.sm, marginTop: spacing.xs },
   wrapping: { flexWrap: 'wrap' },
 });

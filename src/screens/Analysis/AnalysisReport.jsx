@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
+import { RadialGlow } from '../../components/Gradients';
 import { Headline } from '../../components/Headline';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -15,9 +16,9 @@ import { StatRow } from '../../components/StatRow';
 import { useAnalysis } from '../../data/hooks/analysis';
 import { formatNumber } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
+import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { getAveragePaceSPerKm } from '../../track/pace';
-import { PremiumGlow } from '../Paywall/PremiumGlow';
 import { PredictionsCard } from './PredictionsCard';
 import { ProgressionCard } from './ProgressionCard';
 import { PaceCard, VolumeCard } from './WeeklyCards';
@@ -78,7 +79,10 @@ export function AnalysisReport() {
   const [sport, setSport] = useState('run');
   const query = useAnalysis(sport);
   return (
-    <Screen tone="dark" backdrop={<PremiumGlow />}>
+    <Screen
+      tone="dark"
+      backdrop={<RadialGlow color={colors.cobalt} opacity={0.6} style={styles.glow} />}
+    >
       <ScreenHeader>
         <SegmentedControl
           isCompact
@@ -98,4 +102,8 @@ export function AnalysisReport() {
   );
 }
 
-const styles = StyleSheet.create({ totals: { marginVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  // It ends before the sport control, whose muted titles would lose contrast.
+  glow: { top: -200, left: '-80%', width: '160%', height: 420 },
+  totals: { marginVertical: spacing.xs },
+});

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { StretchInY } from 'react-native-reanimated';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { AreaSeries } from '../../components/AreaSeries';
 import { ChartSlider } from '../../components/ChartSlider';
@@ -88,9 +89,11 @@ export function TrendChart({ kind, label, samples }) {
         onPoint={(x) => setChosenIndex(findNearestIndex(points, x))}
         onStep={(direction) => setChosenIndex(selectedIndex + direction)}
       >
-        <Svg width={width} height={HEIGHT}>
-          <Series samples={samples} points={points} selectedIndex={selectedIndex} width={width} />
-        </Svg>
+        <Animated.View entering={StretchInY} style={styles.plot}>
+          <Svg width={width} height={HEIGHT}>
+            <Series samples={samples} points={points} selectedIndex={selectedIndex} width={width} />
+          </Svg>
+        </Animated.View>
       </ChartSlider>
       <Row isSpread aria-hidden>
         {[samples[0], samples.at(-1)].map(({ date }, index) => (
@@ -103,4 +106,7 @@ export function TrendChart({ kind, label, samples }) {
   );
 }
 
-const styles = StyleSheet.create({ chart: { gap: spacing.sm } });
+const styles = StyleSheet.create({
+  chart: { gap: spacing.sm },
+  plot: { transformOrigin: 'bottom' },
+});

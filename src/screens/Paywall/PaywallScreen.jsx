@@ -9,6 +9,7 @@ import { showToast } from '../../components/toast';
 import { useRetainedValue } from '../../components/useRetainedValue';
 import { usePremiumState, useProducts } from '../../data/hooks/subscription';
 import { usePlatform } from '../../platformContext';
+import { useIsCompact } from '../Record/useIsCompact';
 import { BenefitList } from './BenefitList';
 import { usePurchase, useRestore } from './billingActions';
 import { PremiumGlow } from './PremiumGlow';
@@ -33,6 +34,9 @@ export function PaywallScreen({ navigation, route }) {
   const state = useRetainedValue(usePremiumState(), isBusy);
   const products = productsQuery.data ?? [];
   const product = products.find((item) => item.period === period) ?? products[0];
+  // On a short screen the prices replace the artwork, so that they show without scrolling.
+  const isCompact = useIsCompact();
+  const artwork = reason === 'routeLimit' ? <RoutesArtwork /> : <TrendArtwork height={88} />;
 
   function handlePurchase(outcome) {
     if (outcome !== 'active') return;
@@ -41,8 +45,14 @@ export function PaywallScreen({ navigation, route }) {
     if (reason) navigation.goBack();
   }
 
+  function renderStateCard() {
+    if (state === 'active') return <ActiveStatusCard />;
+    if (state === 'pending') return <PendingStatusCard />;
+    return <ProductOffer query={productsQuery} selectedProduct={product} onSelect={setPeriod} />;
+  }
+
   function renderFooter() {
-    if (state !== 'free') {
+    if (state !== 'free' || productsQuery.data?.length === 0) {
       return (
         <Button title={t('common.done')} variant="contrast" onPress={() => navigation.goBack()} />
       );
@@ -71,13 +81,9 @@ export function PaywallScreen({ navigation, route }) {
       </ScreenHeader>
       <ScrollContent>
         <PremiumHeading topic={state === 'free' ? (reason ?? 'general') : state} />
-        {state === 'active' && <ActiveStatusCard />}
-        {state === 'pending' && <PendingStatusCard />}
-        {reason === 'routeLimit' ? <RoutesArtwork /> : <TrendArtwork height={72} />}
+        {isCompact ? renderStateCard() : artwork}
         <BenefitList />
-        {state === 'free' && (
-          <ProductOffer query={productsQuery} selectedProduct={product} onSelect={setPeriod} />
-        )}
+        {!isCompact && renderStateCard()}
       </ScrollContent>
     </Screen>
   );

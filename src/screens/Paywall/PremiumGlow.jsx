@@ -7,5 +7,5 @@ export function PremiumGlow() {
 }
 
 const styles = StyleSheet.create({
-  glow: { top: -330, left: '-30%', width: '200%', height: 700 },
+  glow: { top: -270, left: '-15%', width: '190%', height: 580 },
 });

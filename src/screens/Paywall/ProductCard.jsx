@@ -15,7 +15,11 @@ export function ProductCard({ product, savingPercent, isSelected, onPress }) {
       role="radio"
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.card, isSelected && { borderColor: palette.accentGraphic }]}
+      style={[
+        styles.card,
+        savingPercent > 0 && styles.taggedCard,
+        isSelected && { borderColor: palette.accentGraphic },
+      ]}
     >
       <Row isSpread gap={2} style={styles.header}>
         <Text variant="overline" color="muted">
@@ -25,8 +29,10 @@ export function ProductCard({ product, savingPercent, isSelected, onPress }) {
           <Tag title={t('premium.saving', { percent: savingPercent })} color="success" />
         )}
       </Row>
-      <Text variant="title">{product.formattedPrice}</Text>
-      <Row isSpread>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {product.formattedPrice}
+      </Text>
+      <Row isSpread gap={0}>
         <Text variant="caption" color="muted">
           {t(`premium.periods.${product.period}.unit`)}
         </Text>
@@ -37,6 +43,7 @@ export function ProductCard({ product, savingPercent, isSelected, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexShrink: 1, minWidth: '38%', gap: 4, padding: 14, borderWidth: 2 },
-  header: { flexWrap: 'wrap', minHeight: 24 },
+  card: { flex: 1, gap: 4, padding: 14, borderWidth: 2 },
+  taggedCard: { minWidth: 168 },
+  header: { flexWrap: 'wrap', alignContent: 'center', minHeight: 24 },
 });

@@ -17,4 +17,4 @@ export function ProfileTile({ artwork, title, subtitle, onPress }) {
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 10 } });
+const styles = StyleSheet.create({ tile: { flex: 1, gap: 10, paddingRight: 10 } });

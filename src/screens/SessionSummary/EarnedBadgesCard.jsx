@@ -10,19 +10,17 @@ import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { BadgeMedal } from '../Achievements/BadgeMedal';
 import { BadgeSheet } from '../Achievements/BadgeSheet';
+import { isCelebrated } from './isCelebrated';
 
-const NEW_BADGE_AGE_MS = 24 * 60 * 60 * 1000;
 const ENTRY_INTERVAL_MS = 180;
 
-/** The badges that `session` earned. Those of an import or an older session are not celebrated. */
 export function EarnedBadgesCard({ session }) {
   const { t } = useTranslation();
   const [selectedBadge, setSelectedBadge] = useState(null);
   const badges = useBadges().data?.items.filter(({ sessionId }) => sessionId === session.id) ?? [];
   if (badges.length === 0) return null;
 
-  const ageMs = new Date() - new Date(session.endedAt);
-  const isNew = session.source !== 'import' && ageMs < NEW_BADGE_AGE_MS;
+  const isNew = isCelebrated(session);
   return (
     <Card gradient={isNew && { from: colors.navy, to: colors.charcoal }} style={styles.card}>
       <Text role="heading" variant="overline" color={isNew ? 'text' : 'muted'}>
