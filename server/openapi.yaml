@@ -143,6 +143,36 @@ paths:
                 $ref: "#/components/schemas/AuthResult"
         default:
           $ref: "#/components/responses/ErrorResponse"
+  /auth/platform:
+    post:
+      operationId: logInWithPlatform
+      summary: Sign in with Apple or Google, and create the account on first use
+      description: >
+        When the token's email belongs to an account with a password, the first
+        sign-in fails with
+
+        409 `password_required`; repeating it with `password` links the identity
+        to that account.
+
+        Also fails with 401 `invalid_identity_token`, 401 `invalid_credentials`,
+
+        422 `email_unverified` and 503 `platform_sign_in_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PlatformCredentials"
+      responses:
+        "200":
+          description: The user and their tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthResult"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /auth/refresh:
     post:
       operationId: refreshTokens
@@ -152,7 +182,9 @@ paths:
         can be retried.
 
         Using it after that signs the device out. Fails with 401
-        `invalid_refresh_token`.
+        `invalid_refresh_token`, or with
+
+        401 `account_deleted` between the account's deletion and its purge.
       security: []
       requestBody:
         required: true
@@ -1008,6 +1040,23 @@ paths:
                 $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/ErrorResponse"
+    delete:
+      operationId: deleteMe
+      summary: Delete the account of the signed-in user
+      description: >
+        Signs out every device and hides the user's content at once. The records
+        are purged after
+
+        14 days.
+      responses:
+        "200":
+          description: The user as they were before the deletion.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
   /media:
     post:
       operationId: uploadMedia
@@ -1133,6 +1182,72 @@ paths:
       responses:
         "204":
           description: The token is registered.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /auth/reset-code:
+    post:
+      operationId: requestResetCode
+      summary: Mail a password reset code
+      description: >
+        The response is the same whether or not the email has an account. A new
+        code replaces the
+
+        previous one, unless that is under 60 s old. Fails with 503
+        `mail_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ResetCodeInput"
+      responses:
+        "204":
+          description: A code will be mailed if the email has an account.
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /auth/reset-password:
+    post:
+      operationId: resetPassword
+      summary: Set a password with a mailed code, sign in, and sign out all other
+        devices
+      description: >
+        A code works once, for 30 minutes and 5 attempts. Fails with 401
+        `invalid_reset_code`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordResetInput"
+      responses:
+        "200":
+          description: The user and their tokens.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AuthResult"
+        default:
+          $ref: "#/components/responses/ErrorResponse"
+  /me/password:
+    put:
+      operationId: changePassword
+      summary: Set or change the password, and sign out all other devices
+      description: Fails with 403 `incorrect_password`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PasswordChangeInput"
+      responses:
+        "200":
+          description: The updated user. The caller's tokens stay valid.
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/User"
         default:
           $ref: "#/components/responses/ErrorResponse"
   /plans:
@@ -2074,6 +2189,26 @@ components:
           description: Trimmed and case-insensitive.
         password:
           type: string
+    IdentityProvider:
+      type: string
+      enum:
+        - apple
+        - google
+    PlatformCredentials:
+      type: object
+      additionalProperties: false
+      required:
+        - provider
+        - identityToken
+      properties:
+        provider:
+          $ref: "#/components/schemas/IdentityProvider"
+        identityToken:
+          type: string
+          maxLength: 8192
+        password:
+          type: string
+          x-go-type-skip-optional-pointer: true
     SignUpInput:
       type: object
       additionalProperties: false
@@ -3085,6 +3220,7 @@ components:
       required:
         - id
         - email
+        - hasPassword
         - displayName
         - avatarUrl
         - units
@@ -3098,6 +3234,9 @@ components:
           format: uuid
         email:
           type: string
+        hasPassword:
+          type: boolean
+          description: False when only Apple or Google signs in.
         displayName:
           type: string
           description: Empty until first launch is completed.
@@ -3220,6 +3359,45 @@ components:
           type: string
           minLength: 1
           maxLength: 512
+    ResetCodeInput:
+      type: object
+      additionalProperties: false
+      required:
+        - email
+      properties:
+        email:
+          type: string
+          maxLength: 254
+    PasswordResetInput:
+      type: object
+      additionalProperties: false
+      required:
+        - email
+        - code
+        - newPassword
+      properties:
+        email:
+          type: string
+          maxLength: 254
+        code:
+          type: string
+          minLength: 8
+          maxLength: 8
+          pattern: ^[0-9]+$
+        newPassword:
+          $ref: "#/components/schemas/NewPassword"
+    PasswordChangeInput:
+      type: object
+      additionalProperties: false
+      required:
+        - newPassword
+      properties:
+        currentPassword:
+          type: string
+          description: Required when the user has a password.
+          x-go-type-skip-optional-pointer: true
+        newPassword:
+          $ref: "#/components/schemas/NewPassword"
     PlannedRunStatus:
       type: string
       description: A plan is done by a session that was started from it, or else by a

@@ -14,11 +14,13 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"paceflock/server/dev/fakeidentity"
 	"paceflock/server/dev/fakepush"
 	"paceflock/server/dev/fakestore"
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
+	"paceflock/server/internal/identity"
 )
 
 func main() {
@@ -43,15 +45,18 @@ func run() error {
 		return err
 	}
 
+	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
+	identityVerifier := identity.NewVerifier(identity.ListProviders(cfg.AppleClientID, cfg.GoogleClientID), clock.System{}, logger)
 	pushGateway := fakepush.NewGateway(os.Stdout)
 	options := app.Options{
-		Config:          cfg,
-		Logger:          slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
-		Clock:           clock.System{},
-		Mailer:          consoleMailer{},
-		PushGateway:     pushGateway,
-		ReceiptVerifier: fakestore.NewVerifier(clock.System{}),
-		WrapHandler:     pushGateway.WrapHandler,
+		Config:           cfg,
+		Logger:           logger,
+		Clock:            clock.System{},
+		Mailer:           consoleMailer{},
+		PushGateway:      pushGateway,
+		IdentityVerifier: fakeidentity.Verifier{Next: identityVerifier},
+		ReceiptVerifier:  fakestore.NewVerifier(clock.System{}),
+		WrapHandler:      pushGateway.WrapHandler,
 	}
 	if err := seedEmptyDatabase(ctx, options); err != nil {
 		return err

@@ -33,13 +33,35 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/AuthResult' }
+  /auth/platform:
+    post:
+      operationId: logInWithPlatform
+      summary: Sign in with Apple or Google, and create the account on first use
+      description: |
+        When the token's email belongs to an account with a password, the first sign-in fails with
+        409 `password_required`; repeating it with `password` links the identity to that account.
+        Also fails with 401 `invalid_identity_token`, 401 `invalid_credentials`,
+        422 `email_unverified` and 503 `platform_sign_in_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PlatformCredentials' }
+      responses:
+        '200':
+          description: The user and their tokens.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AuthResult' }
   /auth/refresh:
     post:
       operationId: refreshTokens
       summary: Exchange a refresh token for new tokens
       description: |
         A refresh token works until its successor is used, so a lost response can be retried.
-        Using it after that signs the device out. Fails with 401 `invalid_refresh_token`.
+        Using it after that signs the device out. Fails with 401 `invalid_refresh_token`, or with
+        401 `account_deleted` between the account's deletion and its purge.
       security: []
       requestBody:
         required: true
@@ -74,6 +96,17 @@ components:
       properties:
         email: { type: string, maxLength: 254, description: Trimmed and case-insensitive. }
         password: { type: string }
+    IdentityProvider:
+      type: string
+      enum: [apple, google]
+    PlatformCredentials:
+      type: object
+      additionalProperties: false
+      required: [provider, identityToken]
+      properties:
+        provider: { $ref: '#/components/schemas/IdentityProvider' }
+        identityToken: { type: string, maxLength: 8192 }
+        password: { type: string, x-go-type-skip-optional-pointer: true }
     SignUpInput:
       type: object
       additionalProperties: false

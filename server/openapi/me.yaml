@@ -23,6 +23,18 @@ paths:
           content:
             application/json:
               schema: { $ref: '#/components/schemas/User' }
+    delete:
+      operationId: deleteMe
+      summary: Delete the account of the signed-in user
+      description: |
+        Signs out every device and hides the user's content at once. The records are purged after
+        14 days.
+      responses:
+        '200':
+          description: The user as they were before the deletion.
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
 components:
   schemas:
     Units:
@@ -43,6 +55,7 @@ components:
       required:
         - id
         - email
+        - hasPassword
         - displayName
         - avatarUrl
         - units
@@ -53,6 +66,7 @@ components:
       properties:
         id: { type: string, format: uuid }
         email: { type: string }
+        hasPassword: { type: boolean, description: False when only Apple or Google signs in. }
         displayName: { type: string, description: Empty until first launch is completed. }
         avatarUrl: { type: string, nullable: true, description: Relative to the API address. }
         units: { $ref: '#/components/schemas/Units' }

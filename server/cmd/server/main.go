@@ -15,6 +15,7 @@ import (
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
+	"paceflock/server/internal/identity"
 	"paceflock/server/internal/mail"
 	"paceflock/server/internal/notification"
 )
@@ -38,11 +39,13 @@ func run() error {
 	if err != nil {
 		return err
 	}
+	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	return app.Run(ctx, app.Options{
-		Config:      cfg,
-		Logger:      slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel})),
-		Clock:       clock.System{},
-		Mailer:      mailer,
-		PushGateway: notification.UnavailableGateway{},
+		Config:           cfg,
+		Logger:           logger,
+		Clock:            clock.System{},
+		Mailer:           mailer,
+		PushGateway:      notification.UnavailableGateway{},
+		IdentityVerifier: identity.NewVerifier(identity.ListProviders(cfg.AppleClientID, cfg.GoogleClientID), clock.System{}, logger),
 	})
 }

@@ -1,9 +1,8 @@
-// Package account implements sign-up, sign-in, tokens and the user's profile.
+// Package account implements sign-up, sign-in, tokens, passwords, the user's profile and deletion.
 package account
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -15,6 +14,7 @@ import (
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/jobs"
+	"paceflock/server/internal/mail"
 	"paceflock/server/internal/media"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/ratelimit"
@@ -30,16 +30,24 @@ type Service struct {
 	Limiter        *ratelimit.Limiter
 	Hub            *realtime.Hub
 	Media          *media.Service
+	Mailer         mail.Mailer
+	Verifier       IdentityVerifier
 	JWTSecret      []byte
 	AccessTokenTTL time.Duration
 	BcryptCost     int
 
-	profileHooks []ProfileHook
+	profileHooks  []ProfileHook
+	deletionHooks []DeletionHook
+	purgeHooks    []DeletionHook
+	mailJob       *jobs.Job[uuid.UUID]
 }
 
 // RegisterJobs defines the background jobs for accounts.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	runner.RegisterPeriodic("account.delete_expired_tokens", 24*time.Hour, s.deleteExpiredTokens)
+	s.mailJob = jobs.Register(runner, "account.send_mail", s.sendMail)
+	runner.RegisterPeriodic("account.enqueue_unsent_mail", mailRetryDelay, s.enqueueUnsentMail)
+	runner.RegisterPeriodic("account.purge", time.Hour, s.runPurge)
 }
 
 // SignUp creates an account and signs it in.
@@ -75,23 +83,19 @@ func (s *Service) SignUp(ctx context.Context, email, password string) (*model.Us
 // LogIn checks an email and password and signs a device in.
 func (s *Service) LogIn(ctx context.Context, email, password string) (*model.User, Tokens, error) {
 	email = normalizeEmail(email)
-	rule := ratelimit.Rule{Name: "failed sign-ins", Count: 10, Period: 15 * time.Minute}
-	if err := s.Limiter.Allow(ctx, rule, email); err != nil {
+	var user model.User
+	if err := s.DB.WithContext(ctx).Find(&user, "email = ? AND deletion_requested_at IS NULL", email).Error; err != nil {
+		return nil, Tokens{}, fmt.Errorf("find user by email: %w", err)
+	}
+	if err := s.checkPassword(ctx, email, user.PasswordHash, password); err != nil {
 		return nil, Tokens{}, err
 	}
 
-	var user model.User
-	err := s.DB.WithContext(ctx).Take(&user, "email = ? AND deletion_requested_at IS NULL", email).Error
-	if err != nil && !errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, Tokens{}, fmt.Errorf("find user by email: %w", err)
-	}
-	if !s.matchesPassword(user.PasswordHash, password) {
-		return nil, Tokens{}, apperror.Unauthorized("invalid_credentials", "the email or password is incorrect")
-	}
-	s.Limiter.Reset(ctx, rule, email)
-
 	var tokens Tokens
-	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
+	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if err := lockCredentials(tx, &user); err != nil {
+			return err
+		}
 		tokens, err = s.createTokenFamily(tx, user.ID)
 		return err
 	})
@@ -99,4 +103,9 @@ func (s *Service) LogIn(ctx context.Context, email, password string) (*model.Use
 		return nil, Tokens{}, err
 	}
 	return &user, tokens, nil
+}
+
+// lockActiveUsers returns a query that locks the users whom it finds, and omits deleted accounts.
+func lockActiveUsers(tx *gorm.DB) *gorm.DB {
+	return tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Where("deletion_requested_at IS NULL")
 }

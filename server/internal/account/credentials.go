@@ -1,13 +1,19 @@
 package account
 
 import (
+	"bytes"
+	"context"
 	"fmt"
 	"net/mail"
 	"strings"
+	"time"
 
 	"golang.org/x/crypto/bcrypt"
+	"gorm.io/gorm"
 
 	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/model"
+	"paceflock/server/internal/ratelimit"
 )
 
 const (
@@ -15,6 +21,12 @@ const (
 	// bcrypt reads only this many bytes of a password.
 	maxPasswordBytes = 72
 )
+
+var errInvalidCredentials = apperror.Unauthorized("invalid_credentials", "the email or password is incorrect")
+
+func getFailedSignInRule() ratelimit.Rule {
+	return ratelimit.Rule{Name: "failed sign-ins", Count: 10, Period: 15 * time.Minute}
+}
 
 func normalizeEmail(email string) string {
 	return strings.ToLower(strings.TrimSpace(email))
@@ -38,6 +50,33 @@ func (s *Service) hashPassword(field, password string) ([]byte, error) {
 		return nil, fmt.Errorf("hash password: %w", err)
 	}
 	return hash, nil
+}
+
+// checkPassword fails unless password produced hash. Every endpoint that takes a password shares
+// one limit of failures per email.
+func (s *Service) checkPassword(ctx context.Context, email string, hash []byte, password string) error {
+	if err := s.Limiter.Allow(ctx, getFailedSignInRule(), email); err != nil {
+		return err
+	}
+	if !s.matchesPassword(hash, password) {
+		return errInvalidCredentials
+	}
+	s.Limiter.Reset(ctx, getFailedSignInRule(), email)
+	return nil
+}
+
+// lockCredentials locks the user's row, and fails if the password was replaced or the account
+// deleted since user was read. Otherwise a sign-in that overlaps a reset would outlive it.
+func lockCredentials(tx *gorm.DB, user *model.User) error {
+	var current model.User
+	result := lockActiveUsers(tx).Find(&current, "id = ?", user.ID)
+	if result.Error != nil {
+		return fmt.Errorf("lock user: %w", result.Error)
+	}
+	if result.RowsAffected == 0 || !bytes.Equal(current.PasswordHash, user.PasswordHash) {
+		return errInvalidCredentials
+	}
+	return nil
 }
 
 // matchesPassword reports whether password produced hash. An empty hash never matches.

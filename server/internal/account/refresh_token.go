@@ -44,6 +44,9 @@ func (s *Service) Refresh(ctx context.Context, refreshToken string) (Tokens, err
 		}
 	}
 	if errors.Is(err, errTokenReused) || errors.Is(err, gorm.ErrRecordNotFound) {
+		if err := s.checkNotDeleted(ctx, hashToken(refreshToken)); err != nil {
+			return Tokens{}, err
+		}
 		return Tokens{}, apperror.Unauthorized("invalid_refresh_token", "the refresh token is unknown, expired or revoked")
 	}
 	return tokens, err

@@ -34,6 +34,22 @@ func (s *server) LogIn(c context.Context, request oapi.LogInRequestObject) (oapi
 	return oapi.LogIn200JSONResponse(toAuthResult(user, tokens)), nil
 }
 
+func (s *server) LogInWithPlatform(c context.Context, request oapi.LogInWithPlatformRequestObject) (oapi.LogInWithPlatformResponseObject, error) {
+	ctx, _ := unwrapContext(c)
+	if err := s.limitSignInRate(ctx, getClientAddress(c)); err != nil {
+		return nil, err
+	}
+	user, tokens, err := s.Accounts.LogInWithPlatform(ctx, account.PlatformCredentials{
+		Provider:      string(request.Body.Provider),
+		IdentityToken: request.Body.IdentityToken,
+		Password:      request.Body.Password,
+	})
+	if err != nil {
+		return nil, err
+	}
+	return oapi.LogInWithPlatform200JSONResponse(toAuthResult(user, tokens)), nil
+}
+
 func (s *server) RefreshTokens(c context.Context, request oapi.RefreshTokensRequestObject) (oapi.RefreshTokensResponseObject, error) {
 	ctx, _ := unwrapContext(c)
 	tokens, err := s.Accounts.Refresh(ctx, request.Body.RefreshToken)

@@ -35,10 +35,19 @@ func (s *server) UpdateMe(c context.Context, request oapi.UpdateMeRequestObject)
 	return oapi.UpdateMe200JSONResponse(toUser(updated)), nil
 }
 
+func (s *server) DeleteMe(c context.Context, _ oapi.DeleteMeRequestObject) (oapi.DeleteMeResponseObject, error) {
+	ctx, user := unwrapContext(c)
+	if err := s.Accounts.Delete(ctx, user.ID); err != nil {
+		return nil, err
+	}
+	return oapi.DeleteMe200JSONResponse(toUser(user)), nil
+}
+
 func toUser(user *model.User) oapi.User {
 	return oapi.User{
 		ID:                user.ID,
 		Email:             user.Email,
+		HasPassword:       len(user.PasswordHash) > 0,
 		DisplayName:       user.DisplayName,
 		AvatarURL:         toNullable(user.AvatarURL),
 		Units:             oapi.Units(user.Units),

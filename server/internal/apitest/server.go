@@ -25,6 +25,7 @@ import (
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/clock/clocktest"
 	"paceflock/server/internal/config"
+	"paceflock/server/internal/identity"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/mail"
 	"paceflock/server/internal/notification"
@@ -69,12 +70,14 @@ func NewServer(tb testing.TB, overrides ...Option) *Server {
 	}
 
 	clock := clocktest.New(time.Date(2026, time.June, 10, 12, 0, 0, 0, time.UTC))
+	logger := slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn}))
 	options := app.Options{
-		Config:      cfg,
-		Logger:      slog.New(slog.NewTextHandler(tb.Output(), &slog.HandlerOptions{Level: slog.LevelWarn})),
-		Clock:       clock,
-		Mailer:      mail.Unavailable{},
-		PushGateway: notification.UnavailableGateway{},
+		Config:           cfg,
+		Logger:           logger,
+		Clock:            clock,
+		Mailer:           mail.Unavailable{},
+		PushGateway:      notification.UnavailableGateway{},
+		IdentityVerifier: identity.NewVerifier(nil, clock, logger),
 	}
 	return startServer(tb, clock, options, overrides)
 }

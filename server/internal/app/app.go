@@ -13,6 +13,7 @@ import (
 	"github.com/redis/go-redis/v9"
 	"gorm.io/gorm"
 
+	"paceflock/server/internal/account"
 	"paceflock/server/internal/api"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
@@ -27,11 +28,12 @@ import (
 
 // Options holds what an entry point chooses: the settings and the external boundaries.
 type Options struct {
-	Config      config.Config
-	Logger      *slog.Logger
-	Clock       clock.Clock
-	Mailer      mail.Mailer
-	PushGateway notification.PushGateway
+	Config           config.Config
+	Logger           *slog.Logger
+	Clock            clock.Clock
+	Mailer           mail.Mailer
+	PushGateway      notification.PushGateway
+	IdentityVerifier account.IdentityVerifier
 	// ReceiptVerifier is optional. Without it, purchases are reported unavailable.
 	ReceiptVerifier subscription.ReceiptVerifier
 	// WrapHandler is optional, and lets an entry point serve endpoints of its own beside the API.

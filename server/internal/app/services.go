@@ -32,6 +32,8 @@ func (a *App) buildServices() api.Services {
 		Limiter:        a.Limiter,
 		Hub:            a.Hub,
 		Media:          s.Media,
+		Mailer:         a.Mailer,
+		Verifier:       a.IdentityVerifier,
 		JWTSecret:      []byte(a.Config.JWTSecret),
 		AccessTokenTTL: a.Config.AccessTokenTTL,
 		BcryptCost:     a.Config.BcryptCost,
@@ -72,5 +74,8 @@ func (a *App) buildServices() api.Services {
 	s.Privacy.OnBlockChange(s.Feed.HandleBlockChange)
 	s.Reports.RegisterSubject(model.ReportPost, feed.FindReportedPost)
 	s.Reports.RegisterSubject(model.ReportComment, feed.FindReportedComment)
+	// Leaving the crews comes last, because the other hooks read the user's memberships.
+	s.Accounts.OnDeletion(s.Feed.HandleAccountDeletion, route.HandleAccountDeletion, s.Events.HandleAccountDeletion, s.Crews.LeaveAll)
+	s.Accounts.OnPurge(event.HandleAccountPurge)
 	return s
 }

@@ -17,7 +17,8 @@ func (s *Service) HandleMemberExit(tx *gorm.DB, crewID, userID uuid.UUID) error 
 	const transferHosting = "SET host_id = (SELECT owner_id FROM crews WHERE id = @crew) WHERE crew_id = @crew AND host_id = @user"
 	for _, statement := range []string{
 		"UPDATE event_series " + transferHosting,
-		"UPDATE events " + transferHosting + " AND start_at > @now",
+		// A deleted account keeps its cancelled events, so that they are hidden and purged with it.
+		"UPDATE events " + transferHosting + " AND start_at > @now AND (SELECT deletion_requested_at IS NULL FROM users WHERE id = @user)",
 		"DELETE FROM rsvps WHERE user_id = @user AND event_id IN (SELECT id FROM events WHERE crew_id = @crew AND visibility = 'crew')",
 	} {
 		err := tx.Exec(statement, sql.Named("crew", crewID), sql.Named("user", userID), sql.Named("now", s.Clock.Now())).Error
