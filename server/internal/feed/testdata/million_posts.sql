@@ -2,7 +2,7 @@
 --   "busy viewer"   is in 10 of the 50 crews of 200 members, which hold 200,000 posts.
 --   "quiet viewer"  is in one crew of 5 members, whose 40 posts are the oldest of all.
 -- The newest 1,000 posts and those 40 have the line and efforts of the session of "template", 30
--- cheers and 5 comments. The other sessions have no line, which keeps the database near 1 GB.
+-- cheers and 5 comments. The other sessions have no line, which keeps the setup short.
 
 -- Skips foreign key checks and triggers, so post_crews is filled by a statement below.
 SET LOCAL session_replication_role = replica;
