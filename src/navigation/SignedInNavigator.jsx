@@ -5,6 +5,7 @@ import { GoalCelebration } from '../screens/Goals/GoalCelebration';
 import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { LimitToast } from '../screens/Record/LimitToast';
 import { RecoveryPrompt } from '../screens/Record/RecoveryPrompt';
+import { SavedRoutesPrefetch } from '../screens/Routes/SavedRoutesPrefetch';
 import { RejectedWriteToast } from '../screens/UnsentChanges/RejectedWriteToast';
 import { DeepLinkOpener } from './deepLinks';
 import { RootStack } from './RootStack';
@@ -26,6 +27,7 @@ export function SignedInNavigator({ linkStore }) {
           <RecoveryPrompt />
           <LimitToast />
           <GoalCelebration />
+          <SavedRoutesPrefetch />
         </RootStack>
       </OpenLinkContext>
     </UnitsContext>

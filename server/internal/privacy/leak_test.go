@@ -32,6 +32,8 @@ func setUpLeakFixture(t *testing.T) leakFixture {
 	f.crewID = crewtest.Create(t, f.server.DB, f.ana.ID, f.ben.ID)
 	f.anaSocket, f.benSocket = f.ana.Connect(), f.ben.Connect()
 	f.run = privacytest.ShareHomeRun(f.ana, getStart(9), oapi.SessionVisibilityPublic)
+	route := apitest.Decode[oapi.Route](f.ana.Post("/routes", apitest.JSON{"name": "Home", "sessionId": f.run.ID, "isPublic": true}))
+	f.ana.Put("/routes/"+route.ID.String()+"/crews/"+f.crewID.String(), nil).RequireStatus(http.StatusNoContent)
 	f.ana.Patch("/me", apitest.JSON{"shareLiveLocation": true}).RequireStatus(http.StatusOK)
 	f.sendPosition(privacytest.HomeLat, privacytest.HomeLng)
 	f.benSocket.Drain()
@@ -58,6 +60,8 @@ func TestLaterZoneHidesHomeInEveryResponse(t *testing.T) {
 		crewPath + "/comparison?weekStart=2026-06-08",
 		"/notifications",
 		"/presence",
+		"/crew-routes",
+		"/nearby-routes?lat=39.74&lng=-105",
 	}
 
 	hidden := privacytest.SetHomeZone(t, f.server, f.ana)

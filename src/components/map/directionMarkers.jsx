@@ -14,13 +14,9 @@ function DirectionMarker({ bearingDegrees }) {
     <Svg width={18} height={18} viewBox="-9 -9 18 18">
       <Circle r={8.5} fill={colors.white} />
       <Path
-        d="M-3.5 1.5 0-2.2l3.5 3.7"
+        d="M0-5.5 4.2 4 0 1.8-4.2 4Z"
         transform={`rotate(${bearingDegrees})`}
-        fill="none"
-        stroke={colors.ink}
-        strokeWidth={2}
-        strokeLinecap="round"
-        strokeLinejoin="round"
+        fill={colors.cobalt}
       />
     </Svg>
   );

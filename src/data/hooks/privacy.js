@@ -68,6 +68,8 @@ export function usePrivacyActions() {
     async saveZone(privacyZone) {
       const user = await api.patch('/me', { privacyZone });
       removeCachedViews();
+      // A zone makes the routes that it touches private.
+      queryClient.invalidateQueries({ queryKey: queryKeys.routes });
       await saveProfile(account, user);
     },
     blockUser: (userId) => changeBlock('PUT', userId),

@@ -5,6 +5,8 @@ import { useAccount } from '../../data/accountContext';
 import { decodePolyline } from '../../track/polyline';
 import { RouteField } from '../Routes/RouteField';
 
+const TARGET_STEP_M = 100;
+
 /** The optional route. Choosing one sets the sport and the distance, and suggests a meeting point. */
 export function EventRouteField({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation();
@@ -14,7 +16,9 @@ export function EventRouteField({ form: { control, getValues, setValue } }) {
   function applyRoute({ sport, distanceM, polyline, ownerId }) {
     if (sport !== getValues('sport')) setValue('targetPaceSPerKm', null);
     setValue('sport', sport);
-    setValue('targetDistanceM', distanceM, { shouldValidate: true });
+    setValue('targetDistanceM', Math.round(distanceM / TARGET_STEP_M) * TARGET_STEP_M, {
+      shouldValidate: true,
+    });
     // The user's own line is not clipped, so its start may be their home.
     if (!getValues('meetingPoint') && ownerId !== userId) {
       setValue('meetingPoint', decodePolyline(polyline)[0], { shouldValidate: true });
