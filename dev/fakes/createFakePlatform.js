@@ -41,7 +41,7 @@ export function createFakePlatform({ config = { apiUrl: 'http://api.test' }, sto
     notifications: createFakeNotifications(dependencies),
     push: createFakePush({ apiUrl: config.apiUrl, storage }),
     billing: createFakeBilling(dependencies),
-    identity: createFakeIdentity(),
+    identity: createFakeIdentity(dependencies),
     files: createFakeFiles(dependencies),
     imagePicker: createFakeImagePicker(),
     documentPicker: createFakeDocumentPicker(),

@@ -10,6 +10,7 @@ export default async function setUpRun({ projects }) {
   const temporaryDirectory = path.join(outputDirectory, 'tmp');
   await mkdir(temporaryDirectory, { recursive: true });
 
+  process.env.E2E_SERVER_LOG_PATH = path.join(outputDirectory, 'server.log');
   const apiUrl = `http://127.0.0.1:${await findFreePort()}`;
   const previewServer = await startPreviewServer({ apiUrl, bundleDirectory: temporaryDirectory });
   const apiServer = startApiServer({
@@ -17,7 +18,7 @@ export default async function setUpRun({ projects }) {
     previewUrl: previewServer.url,
     namespace: `paceflock_e2e_${process.env.E2E_RUN_ID}`,
     mediaDirectory: path.join(temporaryDirectory, 'media'),
-    logPath: path.join(outputDirectory, 'server.log'),
+    logPath: process.env.E2E_SERVER_LOG_PATH,
   });
   process.env.E2E_API_URL = apiUrl;
   process.env.E2E_PREVIEW_URL = previewServer.url;

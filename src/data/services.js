@@ -4,6 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import { createRecordingRegistry } from '../recording/recordingRegistry';
 import { openAccount } from './account';
 import { createPublicApi } from './api/apiClient';
+import { eraseAccount, eraseMarkedAccounts } from './auth/accountErasure';
 import { createAuth } from './auth/auth';
 
 /**
@@ -19,12 +20,26 @@ export function createServices(platform) {
   let stopAccount = null;
   let switchCount = 0;
 
+  function openUserAccount(user) {
+    return openAccount({ user, platform, publicApi, auth, recordings });
+  }
+
+  async function eraseClosedAccount(userId) {
+    const { account } = await openUserAccount({ id: userId });
+    await eraseAccount(account, recordings);
+  }
+
   async function switchAccount() {
     const switchNumber = ++switchCount;
     const user = getUser();
     stopAccount?.();
     stopAccount = null;
-    const opened = user && (await openAccount({ user, platform, publicApi, auth, recordings }));
+    const { account: previousAccount } = store.getState();
+    if (previousAccount && auth.store.getState().wasDeleted) {
+      // After a failure, the next launch erases what is left.
+      await eraseAccount(previousAccount, recordings).catch(console.warn);
+    }
+    const opened = user && (await openUserAccount(user));
     if (switchNumber !== switchCount) return;
     stopAccount = opened?.start();
     store.setState({ isLoaded: true, account: opened?.account ?? null, error: null });
@@ -36,6 +51,7 @@ export function createServices(platform) {
 
   /** Reads the stored sign-in. After a failure, `store` has the `error` and this can run again. */
   async function load() {
+    await eraseMarkedAccounts(eraseClosedAccount).catch(console.warn);
     await auth.load().then(switchAccount).catch(reportFailure);
   }
 

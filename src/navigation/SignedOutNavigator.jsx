@@ -1,3 +1,5 @@
+import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/Auth/ResetPasswordScreen';
 import { SignInScreen } from '../screens/Auth/SignInScreen';
 import { SignUpScreen } from '../screens/Auth/SignUpScreen';
 import { RootStack } from './RootStack';
@@ -5,6 +7,8 @@ import { RootStack } from './RootStack';
 const SCREENS = {
   SignIn: { component: SignInScreen },
   SignUp: { component: SignUpScreen },
+  ForgotPassword: { component: ForgotPasswordScreen },
+  ResetPassword: { component: ResetPasswordScreen },
 };
 
 export function SignedOutNavigator() {

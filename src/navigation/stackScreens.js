@@ -1,13 +1,17 @@
 import { AchievementsScreen } from '../screens/Achievements/AchievementsScreen';
 import { AnalysisScreen } from '../screens/Analysis/AnalysisScreen';
 import { AthleteScreen } from '../screens/Athlete/AthleteScreen';
+import { ForgotPasswordScreen } from '../screens/Auth/ForgotPasswordScreen';
+import { ResetPasswordScreen } from '../screens/Auth/ResetPasswordScreen';
 import { BlockedUsersScreen } from '../screens/BlockedUsers/BlockedUsersScreen';
+import { ChangePasswordScreen } from '../screens/ChangePassword/ChangePasswordScreen';
 import { CrewComparisonScreen } from '../screens/CrewComparison/CrewComparisonScreen';
 import { CrewDetailScreen } from '../screens/CrewDetail/CrewDetailScreen';
 import { CrewEditorScreen } from '../screens/CrewEditor/CrewEditorScreen';
 import { CrewMapScreen } from '../screens/CrewMap/CrewMapScreen';
 import { CrewBansScreen } from '../screens/CrewMembers/CrewBansScreen';
 import { CrewMembersScreen } from '../screens/CrewMembers/CrewMembersScreen';
+import { DeleteAccountScreen } from '../screens/DeleteAccount/DeleteAccountScreen';
 import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EventDetailScreen } from '../screens/EventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/EventEditor/EventEditorScreen';
@@ -35,15 +39,18 @@ export const stackScreens = {
   Analysis: { component: AnalysisScreen },
   Athlete: { component: AthleteScreen },
   BlockedUsers: { component: BlockedUsersScreen },
+  ChangePassword: { component: ChangePasswordScreen },
   CrewBans: { component: CrewBansScreen },
   CrewComparison: { component: CrewComparisonScreen },
   CrewDetail: { component: CrewDetailScreen, path: 'crews/:crewId' },
   CrewEditor: { component: CrewEditorScreen, isModal: true },
   CrewMap: { component: CrewMapScreen },
   CrewMembers: { component: CrewMembersScreen },
+  DeleteAccount: { component: DeleteAccountScreen },
   EditProfile: { component: EditProfileScreen, isModal: true },
   EventDetail: { component: EventDetailScreen, path: 'events/:eventId' },
   EventEditor: { component: EventEditorScreen, isModal: true },
+  ForgotPassword: { component: ForgotPasswordScreen },
   GoalEditor: { component: GoalEditorScreen, isModal: true },
   JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
@@ -54,6 +61,7 @@ export const stackScreens = {
   Post: { component: PostScreen, path: 'posts/:postId' },
   PrivacyZone: { component: PrivacyZoneScreen },
   Record: { component: RecordScreen, path: 'record', isModal: true },
+  ResetPassword: { component: ResetPasswordScreen },
   RouteDetail: { component: RouteDetailScreen, path: 'routes/:routeId' },
   SessionSummary: { component: SessionSummaryScreen, path: 'sessions/:sessionId' },
   SharedSession: { component: SharedSessionScreen },

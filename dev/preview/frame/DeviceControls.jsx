@@ -1,10 +1,12 @@
 import { useStore } from 'zustand';
 import { BILLING_OUTCOMES } from '../../fakes/billing';
+import { IDENTITY_OUTCOMES, IDENTITY_PROVIDERS } from '../../fakes/identity';
 import { Checkbox, Select } from './fields';
 
-export function DeviceControls({ platform: { billing, network, notifications, watch } }) {
+export function DeviceControls({ platform: { billing, identity, network, notifications, watch } }) {
   const { isOnline } = useStore(network.store);
   const { outcome } = useStore(billing.store);
+  const identityState = useStore(identity.store);
 
   return (
     <>
@@ -14,6 +16,18 @@ export function DeviceControls({ platform: { billing, network, notifications, wa
         value={outcome}
         options={BILLING_OUTCOMES}
         onChange={billing.setOutcome}
+      />
+      <Select
+        label="Sign-in provider"
+        value={identityState.provider}
+        options={IDENTITY_PROVIDERS}
+        onChange={identity.setProvider}
+      />
+      <Select
+        label="Platform sign-in"
+        value={identityState.outcome}
+        options={IDENTITY_OUTCOMES}
+        onChange={identity.setOutcome}
       />
       <form className="preview-row" action={(form) => notifications.openUrl(form.get('url'))}>
         <input

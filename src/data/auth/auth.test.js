@@ -1,4 +1,5 @@
 import { createFakeSecureStorage } from '../../../dev/fakes/secureStorage';
+import { flushPromises } from '../../../dev/testing/flushPromises';
 import { createAccountApi } from '../api/apiClient';
 import { ApiError } from '../api/ApiError';
 import { createAuth } from './auth';
@@ -53,7 +54,11 @@ test('a rejected refresh token signs out', async () => {
   );
 
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'signed_out' });
-  expect(auth.store.getState()).toEqual({ credentials: null, wasRevoked: true });
+  expect(auth.store.getState()).toMatchObject({
+    credentials: null,
+    wasRevoked: true,
+    wasDeleted: false,
+  });
 });
 
 test.each([
@@ -75,4 +80,42 @@ test('a request of the previous user is not sent with the next user’s token', 
   await auth.signIn('/auth/login', { name: 'jonas' });
 
   await expect(api.get('/me')).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+test('a refresh that reports a deleted account signs out as deleted', async () => {
+  const { auth, api } = await signInWithExpiredToken(() =>
+    Promise.reject(createError(401, 'account_deleted')),
+  );
+
+  await expect(api.get('/me')).rejects.toMatchObject({ code: 'account_deleted' });
+
+  expect(auth.store.getState()).toMatchObject({ credentials: null, wasDeleted: true });
+});
+
+test('a password reset on this phone does not sign it out', async () => {
+  let resolveReset;
+  const publicApi = {
+    post: jest
+      .fn()
+      .mockResolvedValueOnce({
+        accessToken: 'access-1',
+        refreshToken: 'refresh-1',
+        user: { id: 'maya' },
+      })
+      .mockReturnValueOnce(
+        new Promise((resolve) => {
+          resolveReset = resolve;
+        }),
+      )
+      .mockRejectedValueOnce(createError(401, 'invalid_refresh_token')),
+  };
+  const auth = createAuth({ publicApi, secureStorage: createFakeSecureStorage() });
+  await auth.signIn('/auth/login', {});
+
+  auth.resetPassword({});
+  const accessToken = auth.bindUser('maya').replaceAccessToken('access-1');
+  await flushPromises();
+  resolveReset({ ...NEW_TOKENS, user: { id: 'maya' } });
+
+  await expect(accessToken).resolves.toBe('access-2');
 });

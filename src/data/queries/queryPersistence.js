@@ -44,8 +44,14 @@ function serializeCache(cache) {
 
 /** Stores one account's query cache. A query opts out with `meta: { isPersisted: false }`. */
 export function createQueryPersistence({ userId, queryClient }) {
+  let isStarted = false;
   const persister = createAsyncStoragePersister({
-    storage: AsyncStorage,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+      // A throttled write can run after the stop, when a deleted account is already erased.
+      setItem: (key, text) => isStarted && AsyncStorage.setItem(key, text),
+    },
     key: getStorageKey(userId, 'queries'),
     serialize: serializeCache,
   });
@@ -59,8 +65,15 @@ export function createQueryPersistence({ userId, queryClient }) {
         query.state.data !== undefined && query.meta?.isPersisted !== false,
     },
   };
-  return {
-    restore: () => persistQueryClientRestore(options),
-    start: () => persistQueryClientSubscribe(options),
-  };
+
+  function start() {
+    isStarted = true;
+    const unsubscribe = persistQueryClientSubscribe(options);
+    return function stop() {
+      isStarted = false;
+      unsubscribe();
+    };
+  }
+
+  return { restore: () => persistQueryClientRestore(options), start };
 }

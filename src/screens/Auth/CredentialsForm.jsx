@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -8,10 +9,12 @@ import { ErrorNotice } from '../../components/Notice';
 import { useServices } from '../../data/accountContext';
 import { currentPasswordRules, MIN_PASSWORD_BYTES, newPasswordRules } from './credentialRules';
 import { EmailField } from './EmailField';
+import { ForgotPasswordButton } from './ForgotPasswordButton';
 
 /** Email and password, for signing in or, with `isNewAccount`, signing up. */
 export function CredentialsForm({ isNewAccount = false }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { auth } = useServices();
   const form = useForm({ defaultValues: { email: '', password: '' } });
   const { submit, error, isSubmitting } = useSubmit(form, ({ email, password }) =>
@@ -38,6 +41,11 @@ export function CredentialsForm({ isNewAccount = false }) {
         returnKeyType="go"
         onSubmitEditing={submit}
       />
+      {!isNewAccount && (
+        <ForgotPasswordButton
+          onPress={() => navigation.navigate('ForgotPassword', { email: form.getValues('email') })}
+        />
+      )}
       <ErrorNotice error={error} />
       <Button
         title={t(isNewAccount ? 'auth.signUp.submit' : 'auth.signIn.submit')}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';
+import { PlatformSignIn } from './PlatformSignIn';
 import { SwitchPrompt } from './SwitchPrompt';
 
 export function SignUpScreen({ navigation }) {
@@ -8,6 +9,7 @@ export function SignUpScreen({ navigation }) {
   return (
     <AuthLayout headlineKey="auth.signUp.headline">
       <CredentialsForm isNewAccount />
+      <PlatformSignIn />
       <SwitchPrompt
         prompt={t('auth.signUp.switchPrompt')}
         actionTitle={t('auth.signUp.switchAction')}

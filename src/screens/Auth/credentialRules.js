@@ -5,6 +5,8 @@ import { i18n } from '../../i18n/i18n';
 export const MIN_PASSWORD_BYTES = fieldLimits.SignUpInput.password.minLength;
 const MAX_PASSWORD_BYTES = fieldLimits.SignUpInput.password.maxLength;
 
+export const RESET_CODE_LENGTH = fieldLimits.PasswordResetInput.code.maxLength;
+
 export const emailRules = {
   required: i18n.t('auth.emailRequired'),
   pattern: { value: /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/, message: i18n.t('auth.emailInvalid') },
@@ -20,4 +22,10 @@ export const newPasswordRules = {
     }
     return byteCount <= MAX_PASSWORD_BYTES || i18n.t('auth.passwordTooLong');
   },
+};
+
+export const resetCodeRules = {
+  validate: (code) =>
+    code.length === RESET_CODE_LENGTH ||
+    i18n.t('auth.reset.codeIncomplete', { count: RESET_CODE_LENGTH }),
 };

@@ -29,7 +29,11 @@ export function OnboardingScreen() {
   const me = useMe();
   const { updateProfile, updateAvatar } = useProfileActions();
   const form = useForm({
-    defaultValues: { photo: null, displayName: '', units: usesMetricSystem() ? 'km' : 'mi' },
+    defaultValues: {
+      photo: null,
+      displayName: auth.store.getState().suggestedName,
+      units: usesMetricSystem() ? 'km' : 'mi',
+    },
   });
   const { control } = form;
   const typedName = useWatch({ control, name: 'displayName' });

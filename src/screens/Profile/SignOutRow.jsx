@@ -27,6 +27,7 @@ export function SignOutRow() {
         title={t('profile.signOut')}
         subtitle={email}
         hasChevron={false}
+        hasDivider
         onPress={() => setIsConfirming(true)}
       />
       {isRecording ? (
