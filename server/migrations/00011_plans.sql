@@ -12,7 +12,7 @@ CREATE TABLE planned_runs (
     local_date           date NOT NULL,
     target_distance_m    double precision NOT NULL CHECK (target_distance_m > 0),
     target_pace_s_per_km double precision CHECK (target_pace_s_per_km > 0),
-    route_id             uuid,
+    route_id             uuid REFERENCES routes ON DELETE SET NULL,
     PRIMARY KEY (user_id, id)
 );
 CREATE INDEX planned_runs_start_at_idx ON planned_runs (user_id, start_at, id);

@@ -41,9 +41,9 @@ func Run(ctx context.Context, application *app.App, clock *clocktest.Clock) erro
 		s.seedSessions,
 		s.seedEvents,
 		s.seedGoals,
-		s.seedPlans,
 		s.seedFeed,
 		s.seedRoutes,
+		s.seedPlans,
 	}
 	for _, step := range steps {
 		if err := step(ctx); err != nil {

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"paceflock/server/internal/calendar"
 	"paceflock/server/internal/goal"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/track"
@@ -17,7 +18,7 @@ import (
 func (s *seeder) seedGoals(ctx context.Context) error {
 	goals, mayaID := s.Services.Goals, s.getAthlete("Maya").ID
 	year, month, day := s.now.Date()
-	weekStart := time.Date(year, month, day-(int(s.now.Weekday())+6)%7, 0, 0, 0, 0, time.UTC)
+	weekStart := calendar.GetWeekStart(time.Date(year, month, day, 0, 0, 0, 0, time.UTC))
 
 	earlierTargets := model.GoalTargets{DistanceTargetM: new(35_000.0), PaceTargetSPerKm: new(345.0)}
 	if _, err := goals.SetTargets(ctx, mayaID, weekStart.AddDate(0, 0, -12*7), earlierTargets); err != nil {
@@ -44,11 +45,19 @@ func (s *seeder) seedGoals(ctx context.Context) error {
 // seedPlans gives Maya upcoming plans, two that are done and one that is missed.
 func (s *seeder) seedPlans(ctx context.Context) error {
 	maya := s.getAthlete("Maya")
+	var routes []model.Route
+	if err := s.DB.WithContext(ctx).Select("id", "name").Find(&routes).Error; err != nil {
+		return err
+	}
+	routeIDs := map[string]*uuid.UUID{}
+	for _, route := range routes {
+		routeIDs[route.Name] = &route.ID
+	}
 	plans := []model.PlannedRun{
-		{Title: "Recovery jog", Sport: track.ModeRun, StartAt: s.now.Add(3 * time.Hour).Truncate(30 * time.Minute), TargetDistanceM: 4000, TargetPaceSPerKm: new(365.0)},
-		{Title: "Long run, easy pace", Sport: track.ModeRun, StartAt: s.getLocalTime(2, 8, 30), TargetDistanceM: 16_000, TargetPaceSPerKm: new(350.0)},
-		{Title: "Summit Circuit", Sport: track.ModeRide, StartAt: s.getLocalTime(4, 7, 0), TargetDistanceM: 28_000, TargetPaceSPerKm: new(3600 / 27.0)},
-		{Title: "Tempo 10K", Sport: track.ModeRun, StartAt: s.getLocalTime(6, 18, 30), TargetDistanceM: 10_000, TargetPaceSPerKm: new(305.0)},
+		{Title: "Recovery jog", Sport: track.ModeRun, StartAt: s.now.Add(3 * time.Hour).Truncate(30 * time.Minute), TargetDistanceM: 5500, TargetPaceSPerKm: new(365.0), RouteID: routeIDs[twoBridges]},
+		{Title: "Steady miles", Sport: track.ModeRun, StartAt: s.getLocalTime(2, 8, 30), TargetDistanceM: 12_000, TargetPaceSPerKm: new(350.0)},
+		{Title: "Summit Circuit", Sport: track.ModeRide, StartAt: s.getLocalTime(4, 7, 0), TargetDistanceM: 28_000, TargetPaceSPerKm: new(3600 / 27.0), RouteID: routeIDs[summitCircuit]},
+		{Title: "Tempo 10K", Sport: track.ModeRun, StartAt: s.getLocalTime(6, 18, 30), TargetDistanceM: 10_000, TargetPaceSPerKm: new(305.0), RouteID: routeIDs[parkAndRiver]},
 		{Title: "Hill repeats", Sport: track.ModeRun, StartAt: s.findLastDayWithoutRun(maya), TargetDistanceM: 6000, TargetPaceSPerKm: new(330.0)},
 	}
 	for _, session := range maya.sessions[len(maya.sessions)-2:] {

@@ -66,7 +66,7 @@ func (a *App) buildServices() api.Services {
 	s.Analysis = analysis.NewService(a.DB, a.Clock)
 	s.Goals = &goal.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub}
 	s.Sessions.AddHook(s.Goals.HandleSessionChange)
-	s.Plans = &plan.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub}
+	s.Plans = &plan.Service{DB: a.DB, Clock: a.Clock, Hub: a.Hub, Routes: s.Routes}
 	s.Sessions.AddHook(s.Plans.HandleSessionChange)
 	s.Feed = &feed.Service{DB: a.DB, Limiter: a.Limiter, Hub: a.Hub, Notifications: s.Notifications}
 	s.Sessions.AddHook(s.Feed.HandleSessionChange)

@@ -10,6 +10,9 @@ import (
 // tolerance keeps a floating-point error in a sum from failing a target that is met exactly.
 const tolerance = 1e-6
 
+// minPaceDistanceM keeps the pace finite.
+const minPaceDistanceM = 1
+
 // Totals holds the distance in all modes, and the distance and moving time of run segments.
 type Totals struct {
 	DistanceM    float64
@@ -30,7 +33,7 @@ func SumTotals(sessions []SessionTotals) Totals {
 
 // PaceSPerKm returns the running pace, or nil when there was no running.
 func (t Totals) PaceSPerKm() *float64 {
-	if t.RunDistanceM == 0 || t.RunTimeS == 0 {
+	if t.RunDistanceM < minPaceDistanceM || t.RunTimeS == 0 {
 		return nil
 	}
 	return new(t.RunTimeS / (t.RunDistanceM / 1000))

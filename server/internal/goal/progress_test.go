@@ -83,6 +83,14 @@ func TestWeekWithoutRunningMeetsNoPaceTarget(t *testing.T) {
 	assert.Empty(t, goal.PendingCelebrations)
 }
 
+func TestRunUnderOneMeterHasNoPace(t *testing.T) {
+	ana := apitest.NewServer(t).SignUp("Ana")
+
+	sessiontest.NewUpload(tracktest.Run(0.5, 60), getStart(0)).Send(ana)
+
+	assert.True(t, getGoal(ana, currentWeek).PaceSPerKm.IsNull())
+}
+
 func TestProgressFollowsTrimAndDeletion(t *testing.T) {
 	ana := apitest.NewServer(t).SignUp("Ana")
 	path := sessiontest.GetPath(buildRun(2000, 0).Send(ana).ID)

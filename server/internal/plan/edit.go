@@ -38,6 +38,9 @@ func (s *Service) Save(ctx context.Context, plan model.PlannedRun) (*View, error
 		if err := checkPlanCount(tx, plan); err != nil {
 			return err
 		}
+		if err := s.clearHiddenRoute(tx, &plan); err != nil {
+			return err
+		}
 		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&plan).Error; err != nil {
 			return fmt.Errorf("save plan: %w", err)
 		}
@@ -92,6 +95,21 @@ func checkPlanCount(tx *gorm.DB, plan model.PlannedRun) error {
 	}
 	if otherCount >= maxPlanCount {
 		return apperror.Forbidden("plan_limit_reached", fmt.Sprintf("a user can have at most %d plans", maxPlanCount))
+	}
+	return nil
+}
+
+// clearHiddenRoute keeps a route that was deleted while the phone was offline from failing the plan.
+func (s *Service) clearHiddenRoute(tx *gorm.DB, plan *model.PlannedRun) error {
+	if plan.RouteID == nil {
+		return nil
+	}
+	isVisible, err := s.Routes.IsVisible(tx, plan.UserID, *plan.RouteID)
+	if err != nil {
+		return err
+	}
+	if !isVisible {
+		plan.RouteID = nil
 	}
 	return nil
 }

@@ -12,6 +12,11 @@ import (
 	"paceflock/server/internal/apitest"
 )
 
+func createPrivateRoute(client *apitest.Client) uuid.UUID {
+	run := sendRun(client, 2000, getTime(-5, 7), nil)
+	return apitest.Decode[oapi.Route](client.Post("/routes", apitest.JSON{"sessionId": run.ID, "name": "Canal", "isPublic": false})).ID
+}
+
 func TestSaveReplacesEveryField(t *testing.T) {
 	ana := apitest.NewServer(t).SignUp("Ana")
 	plan := createPlan(ana, apitest.JSON{"title": " Tempo ", "targetPaceSPerKm": 305})
@@ -92,6 +97,24 @@ func TestLimitRefusesNewPlansButNotEdits(t *testing.T) {
 
 	sendPlan(ana, uuid.New(), nil).RequireError(http.StatusForbidden, "plan_limit_reached")
 	sendPlan(ana, plan.ID, nil).RequireStatus(http.StatusOK)
+}
+
+func TestHiddenRouteIsDroppedFromPlan(t *testing.T) {
+	server := apitest.NewServer(t)
+	routeID := createPrivateRoute(server.SignUp("Ben"))
+
+	plan := createPlan(server.SignUp("Ana"), apitest.JSON{"routeId": routeID})
+
+	assert.True(t, plan.RouteID.IsNull())
+}
+
+func TestPlanRemainsAfterRouteDeletion(t *testing.T) {
+	ana := apitest.NewServer(t).SignUp("Ana")
+	plan := createPlan(ana, apitest.JSON{"routeId": createPrivateRoute(ana)})
+
+	ana.Delete("/routes/" + plan.RouteID.MustGet().String()).RequireStatus(http.StatusNoContent)
+
+	assert.True(t, getPlan(ana, plan.ID).RouteID.IsNull())
 }
 
 func TestOtherDeviceIsToldOfEachChange(t *testing.T) {

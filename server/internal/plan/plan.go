@@ -14,13 +14,15 @@ import (
 	"paceflock/server/internal/cursor"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/realtime"
+	"paceflock/server/internal/route"
 )
 
 // Service holds the rules and queries of planned runs.
 type Service struct {
-	DB    *gorm.DB
-	Clock clock.Clock
-	Hub   *realtime.Hub
+	DB     *gorm.DB
+	Clock  clock.Clock
+	Hub    *realtime.Hub
+	Routes *route.Service
 }
 
 // Period bounds the start of plans. From is inclusive, Before is exclusive, and nil is unbounded.

@@ -14,6 +14,7 @@ import {
  * @typedef {StoredGoal & { dailyDistancesM: number[], isDistanceMet: boolean, isPaceMet: boolean }} Goal
  */
 
+const MIN_PACE_DISTANCE_M = 1;
 export const DAYS_PER_WEEK = 7;
 /** Keeps a floating-point error in a sum from failing a target that is met exactly. */
 export const TOLERANCE = 1e-6;
@@ -68,10 +69,14 @@ export function buildGoalView({ storedGoal, localSummaries, writes }) {
   const { distanceTargetM, paceTargetSPerKm } = targetWrite?.payload.targets ?? storedGoal;
   const sessions = listSessions(storedGoal, localSummaries, writes.filter(isSessionWrite));
   const distanceM = sumField(sessions, 'distanceM');
-  const paceSPerKm = getAveragePaceSPerKm({
-    distanceM: sumField(sessions, 'runDistanceM'),
-    movingTimeS: sumField(sessions, 'runTimeS'),
-  });
+  const runDistanceM = sumField(sessions, 'runDistanceM');
+  const paceSPerKm =
+    runDistanceM < MIN_PACE_DISTANCE_M
+      ? null
+      : getAveragePaceSPerKm({
+          distanceM: runDistanceM,
+          movingTimeS: sumField(sessions, 'runTimeS'),
+        });
   const dailyDistancesM = Array(DAYS_PER_WEEK).fill(0);
   for (const session of sessions) {
     dailyDistancesM[getDayIndex(parseISO(session.localDate))] += session.distanceM;

@@ -10,8 +10,19 @@ import { getDistanceRules } from '../../data/api/fieldRules';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { spacing } from '../../theme/metrics';
 
-/** The sport, target distance and target pace. */
-export function EffortFields({ form: { control, setValue } }) {
+const TARGET_STEP_M = 100;
+
+/** Sets the sport and the target distance of `EffortFields` to those of a route. */
+export function applyRouteEffort({ getValues, setValue }, { sport, distanceM }) {
+  if (sport !== getValues('sport')) setValue('targetPaceSPerKm', null);
+  setValue('sport', sport);
+  setValue('targetDistanceM', Math.round(distanceM / TARGET_STEP_M) * TARGET_STEP_M, {
+    shouldValidate: true,
+  });
+}
+
+/** The sport, target distance and target pace, with the limits of the OpenAPI `schemaName`. */
+export function EffortFields({ form: { control, setValue }, schemaName }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
   const sport = useWatch({ control, name: 'sport' });
@@ -29,7 +40,7 @@ export function EffortFields({ form: { control, setValue } }) {
           as={DistanceField}
           control={control}
           name="targetDistanceM"
-          rules={getDistanceRules('EventCreate', 'targetDistanceM', { unitFormat })}
+          rules={getDistanceRules(schemaName, 'targetDistanceM', { unitFormat })}
           label={t('events.editor.distance')}
           style={styles.distance}
         />

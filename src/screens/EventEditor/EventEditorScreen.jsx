@@ -70,7 +70,7 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
           placeholder={t('events.editor.titlePlaceholder')}
           returnKeyType="done"
         />
-        <EffortFields form={form} />
+        <EffortFields form={form} schemaName="EventCreate" />
         <EventRouteField form={form} />
         <ScheduleFields control={control} event={event} />
         <MeetingPointFields control={control} />

@@ -4,8 +4,7 @@ import { FormField } from '../../components/form/FormField';
 import { useAccount } from '../../data/accountContext';
 import { decodePolyline } from '../../track/polyline';
 import { RouteField } from '../Routes/RouteField';
-
-const TARGET_STEP_M = 100;
+import { applyRouteEffort } from './EffortFields';
 
 /** The optional route. Choosing one sets the sport and the distance, and suggests a meeting point. */
 export function EventRouteField({ form: { control, getValues, setValue } }) {
@@ -14,11 +13,7 @@ export function EventRouteField({ form: { control, getValues, setValue } }) {
   const [routeId, visibility] = useWatch({ control, name: ['routeId', 'visibility'] });
 
   function applyRoute({ sport, distanceM, polyline, ownerId }) {
-    if (sport !== getValues('sport')) setValue('targetPaceSPerKm', null);
-    setValue('sport', sport);
-    setValue('targetDistanceM', Math.round(distanceM / TARGET_STEP_M) * TARGET_STEP_M, {
-      shouldValidate: true,
-    });
+    applyRouteEffort({ getValues, setValue }, { sport, distanceM });
     // The user's own line is not clipped, so its start may be their home.
     if (!getValues('meetingPoint') && ownerId !== userId) {
       setValue('meetingPoint', decodePolyline(polyline)[0], { shouldValidate: true });

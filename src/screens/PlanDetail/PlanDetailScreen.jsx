@@ -24,6 +24,7 @@ import { PlanStatusTag } from '../Planner/AgendaEntry';
 import { PlanLoader } from '../Planner/PlanLoader';
 import { PlanActions } from './PlanActions';
 import { ResultCard, TargetCard } from './PlanCards';
+import { PlanRouteCard } from './PlanRouteCard';
 
 function MainButton({ plan }) {
   const { t } = useTranslation();
@@ -75,6 +76,7 @@ function PlanDetail({ plan, onDeleteStart }) {
         </View>
         <TargetCard plan={plan} />
         {plan.status === 'done' && <ResultCard plan={plan} />}
+        <PlanRouteCard routeId={plan.routeId} />
         <View>
           {plan.status === 'upcoming' && reminderTime > now && (
             <ListRow

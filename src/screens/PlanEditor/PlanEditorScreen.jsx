@@ -20,8 +20,9 @@ import { usePlanActions } from '../../data/hooks/plans';
 import { getReminderTime } from '../../data/plans/planReminders';
 import { formatTime } from '../../format/dates';
 import { usePlatform } from '../../platformContext';
-import { EffortFields } from '../EventEditor/EffortFields';
+import { applyRouteEffort, EffortFields } from '../EventEditor/EffortFields';
 import { PlanLoader } from '../Planner/PlanLoader';
+import { RouteField } from '../Routes/RouteField';
 import {
   getCopiedPlanValues,
   getNewPlanValues,
@@ -78,7 +79,13 @@ function PlanForm({ plan, defaultValues }) {
         title={t(plan ? 'plans.editor.editTitle' : `plans.editor.createTitles.${sport}`)}
       />
       <ScrollContent>
-        <EffortFields form={form} />
+        <EffortFields form={form} schemaName="PlannedRunInput" />
+        <FormField
+          as={RouteField}
+          control={form.control}
+          name="routeId"
+          onSelect={(route) => applyRouteEffort(form, route)}
+        />
         <FormField
           control={form.control}
           name="title"
