@@ -7,6 +7,7 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/export"
 	"paceflock/server/internal/feed"
 	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
@@ -28,6 +29,7 @@ type Services struct {
 	Badges        *badge.Service
 	Crews         *crew.Service
 	Events        *event.Service
+	Exports       *export.Service
 	Goals         *goal.Service
 	Feed          *feed.Service
 	Media         *media.Service

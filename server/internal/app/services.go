@@ -8,6 +8,7 @@ import (
 	"paceflock/server/internal/badge"
 	"paceflock/server/internal/crew"
 	"paceflock/server/internal/event"
+	"paceflock/server/internal/export"
 	"paceflock/server/internal/feed"
 	"paceflock/server/internal/goal"
 	"paceflock/server/internal/media"
@@ -77,5 +78,6 @@ func (a *App) buildServices() api.Services {
 	// Leaving the crews comes last, because the other hooks read the user's memberships.
 	s.Accounts.OnDeletion(s.Feed.HandleAccountDeletion, route.HandleAccountDeletion, s.Events.HandleAccountDeletion, s.Crews.LeaveAll)
 	s.Accounts.OnPurge(event.HandleAccountPurge)
+	s.Exports = &export.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Media: s.Media, Routes: s.Routes}
 	return s
 }
