@@ -12,14 +12,16 @@ import { spacing } from '../../theme/metrics';
 import { CityArtwork } from './CityArtwork';
 
 const LARGE_HEADLINE_MIN_WIDTH = 360;
+const TRACK_MIN_WINDOW_HEIGHT = 640;
 
 function Hero() {
   const { t } = useTranslation();
+  const { height } = useWindowDimensions();
   const insets = useContentInsets();
   return (
     <View style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
       <View style={styles.artwork}>
-        <CityArtwork />
+        <CityArtwork hasTrack={height >= TRACK_MIN_WINDOW_HEIGHT} />
         <EdgeFade edge="bottom" color={colors.ink} height="45%" />
       </View>
       <Row gap={10}>

@@ -30,8 +30,11 @@ const TRACK =
   'M330 272l22-26-14-32 10-30-26 4-42-62-12 10-14-12-22 18c-40-14-106-4-116 34l6 12h-24v36H54' +
   'v22l24 14-6 34-8 40c38-18 78-20 118-2l-2 26 96 8 10-42 12-8-8-36Z';
 
-/** An imaginary city with a finished loop, behind the sign-in screens. */
-export function CityArtwork() {
+/**
+ * An imaginary city with a finished loop, behind the sign-in screens. It is cropped from the bottom,
+ * so that the loop stays below the logo when the form grows.
+ */
+export function CityArtwork({ hasTrack }) {
   const id = useId();
   return (
     <Svg
@@ -39,7 +42,7 @@ export function CityArtwork() {
       width="100%"
       height="100%"
       viewBox={`0 0 ${SIZE} ${SIZE}`}
-      preserveAspectRatio="xMidYMid slice"
+      preserveAspectRatio="xMidYMin slice"
     >
       <Defs>
         {DISTRICTS.map(({ outline }, index) => (
@@ -66,10 +69,21 @@ export function CityArtwork() {
         <Path d={RIVER} stroke={mapColors.majorRoad} strokeWidth={40} />
         <Path d={RIVER} stroke={mapColors.park} strokeWidth={37} />
         <Path d={RIVER} stroke={mapColors.water} strokeWidth={21} />
-        <Path d={TRACK} stroke={mapColors.halo} strokeWidth={11} />
-        <Path d={TRACK} stroke={colors.white} strokeWidth={3.5} />
+        {hasTrack && (
+          <>
+            <Path d={TRACK} stroke={mapColors.halo} strokeWidth={11} />
+            <Path d={TRACK} stroke={colors.white} strokeWidth={3.5} />
+            <Circle
+              cx={330}
+              cy={272}
+              r={6}
+              fill={colors.green}
+              stroke={colors.white}
+              strokeWidth={2.5}
+            />
+          </>
+        )}
       </G>
-      <Circle cx={330} cy={272} r={6} fill={colors.green} stroke={colors.white} strokeWidth={2.5} />
     </Svg>
   );
 }

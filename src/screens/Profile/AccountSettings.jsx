@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import UserX from 'lucide-react-native/icons/user-x';
+import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { useMe } from '../../data/hooks/profile';
@@ -21,7 +21,7 @@ export function AccountSettings() {
       />
       <SignOutRow />
       <ListRow
-        icon={UserX}
+        icon={Trash}
         title={t('auth.deletion.title')}
         isDestructive
         onPress={() => navigation.navigate('DeleteAccount')}
