@@ -40,6 +40,8 @@ export function createFakeFiles({ storage } = {}) {
       return new File([readFakeFile(file)], file.name, { type: file.mimeType });
     },
     writeTemporaryFile: async (file) => createFakeFile(file),
+    // A fake file exists only in its data URI, so there is nothing to delete.
+    clearTemporaryFiles: async () => {},
     async downloadFile({ name, mimeType, url, headers }) {
       const { data } = await axios.get(url, { headers, responseType: 'arraybuffer' });
       return createFakeFile({ name, mimeType, bytes: new Uint8Array(data) });

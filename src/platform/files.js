@@ -74,6 +74,10 @@ export const files = {
     return { uri: convertPathToUri(path), name, mimeType };
   },
 
+  async clearTemporaryFiles() {
+    if (await exists(TEMPORARY_DIRECTORY)) await unlink(TEMPORARY_DIRECTORY);
+  },
+
   async downloadFile({ name, mimeType, url, headers }) {
     const path = await preparePath(TEMPORARY_DIRECTORY, name);
     const download = downloadFile({ fromUrl: url, toFile: path, headers });

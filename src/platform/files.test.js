@@ -117,3 +117,11 @@ test('downloadFile rejects on an error status', async () => {
 
   await expect(files.downloadFile(DOWNLOAD)).rejects.toMatchObject({ status: 401 });
 });
+
+test('clearTemporaryFiles deletes the directory of exports', async () => {
+  exists.mockResolvedValue(true);
+
+  await files.clearTemporaryFiles();
+
+  expect(unlink).toHaveBeenCalledWith('/app/Caches/exports');
+});

@@ -175,6 +175,7 @@
  * @property {(file: { name: string, mimeType: string, text: string }) => Promise<LocalFile>} writeTemporaryFile
  * @property {(file: { name: string, mimeType: string, url: string, headers: object }) => Promise<LocalFile>} downloadFile
  *   When the server refuses, the error has its HTTP `status`.
+ * @property {() => Promise<void>} clearTemporaryFiles Deletes every written and downloaded file.
  */
 
 /**

@@ -33,6 +33,7 @@ export async function eraseAccount({ userId, platform, writeQueue }, recordings)
   for (const { subject } of writeQueue.store.getState().writes) await writeQueue.discard(subject);
   await AsyncStorage.removeMany(await listKeys(getStorageKey(userId)));
 
-  const { notifications } = platform;
+  const { files, notifications } = platform;
+  await files.clearTemporaryFiles();
   for (const id of await notifications.listScheduledIds()) await notifications.cancel(id);
 }
