@@ -5,6 +5,7 @@ import { radii, shadows, spacing } from '../theme/metrics';
 import { usePalette } from '../theme/tone';
 import { Button } from './Button';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
 
 /** A track that leads to the state's icon, and a dotted one that goes on from it. */
 function Artwork({ icon: Icon, color }) {
@@ -31,8 +32,11 @@ function Artwork({ icon: Icon, color }) {
   );
 }
 
-/** Artwork, a sentence and at most one `action` (`Button` props), for empty and failed content. */
-export function EmptyState({ icon, color = 'accent', title, message, action }) {
+/**
+ * Artwork, a sentence and at most one `action` (`Button` props), for empty and failed content.
+ * `minorAction` (`TextButton` props) is an alternative to it.
+ */
+export function EmptyState({ icon, color = 'accent', title, message, action, minorAction }) {
   return (
     <View style={styles.state}>
       <Artwork icon={icon} color={color} />
@@ -43,6 +47,7 @@ export function EmptyState({ icon, color = 'accent', title, message, action }) {
         {message}
       </Text>
       {action && <Button {...action} style={styles.action} />}
+      {minorAction && <TextButton {...minorAction} />}
     </View>
   );
 }

@@ -9,6 +9,7 @@ import crews from './en/crews.json';
 import errors from './en/errors.json';
 import events from './en/events.json';
 import feed from './en/feed.json';
+import files from './en/files.json';
 import goals from './en/goals.json';
 import history from './en/history.json';
 import location from './en/location.json';
@@ -36,6 +37,7 @@ const en = {
   errors,
   events,
   feed,
+  files,
   goals,
   history,
   location,

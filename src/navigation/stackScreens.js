@@ -16,6 +16,7 @@ import { EditProfileScreen } from '../screens/EditProfile/EditProfileScreen';
 import { EventDetailScreen } from '../screens/EventDetail/EventDetailScreen';
 import { EventEditorScreen } from '../screens/EventEditor/EventEditorScreen';
 import { GoalEditorScreen } from '../screens/GoalEditor/GoalEditorScreen';
+import { ImportExportScreen } from '../screens/ImportExport/ImportExportScreen';
 import { JoinCrewScreen } from '../screens/JoinCrew/JoinCrewScreen';
 import { NotificationsScreen } from '../screens/Notifications/NotificationsScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
@@ -52,6 +53,7 @@ export const stackScreens = {
   EventEditor: { component: EventEditorScreen, isModal: true },
   ForgotPassword: { component: ForgotPasswordScreen },
   GoalEditor: { component: GoalEditorScreen, isModal: true },
+  ImportExport: { component: ImportExportScreen },
   JoinCrew: { component: JoinCrewScreen, path: 'join/:inviteCode' },
   Notifications: { component: NotificationsScreen },
   Paywall: { component: PaywallScreen, isModal: true },

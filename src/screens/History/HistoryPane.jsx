@@ -27,6 +27,12 @@ function EmptyHistory({ filter, onClearFilter }) {
         title: t(`${keyPrefix}.action`),
         onPress: isFiltered ? onClearFilter : () => navigation.navigate('Record'),
       }}
+      minorAction={
+        !isFiltered && {
+          title: t('files.import.fromHistory'),
+          onPress: () => navigation.navigate('ImportExport'),
+        }
+      }
     />
   );
 }

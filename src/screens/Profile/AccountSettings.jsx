@@ -4,6 +4,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { useMe } from '../../data/hooks/profile';
+import { ImportExportRow } from '../ImportExport/ImportExportRow';
 import { SettingsGroup } from './SettingsGroup';
 import { SignOutRow } from './SignOutRow';
 
@@ -19,6 +20,7 @@ export function AccountSettings() {
         hasDivider
         onPress={() => navigation.navigate('ChangePassword')}
       />
+      <ImportExportRow />
       <SignOutRow />
       <ListRow
         icon={Trash}

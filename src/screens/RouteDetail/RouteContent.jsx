@@ -18,6 +18,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../data/accountContext';
 import { useRouteActions } from '../../data/hooks/routes';
+import { ExportGpxRow } from '../ImportExport/ExportGpxRow';
 import { useZonePrompt } from '../PrivacyZone/useZonePrompt';
 import { useRouteNavigation } from '../Routes/useRouteNavigation';
 import { BookmarkButton } from './BookmarkButton';
@@ -119,6 +120,7 @@ export function RouteContent({ route, onDeleteStart }) {
             onPress={() => navigation.navigate('Athlete', { userId: route.ownerId })}
           />
         )}
+        <ExportGpxRow resource="routes" id={route.id} name={route.name} />
       </HeroScrollContent>
       <ShareToCrewSheet
         route={route}

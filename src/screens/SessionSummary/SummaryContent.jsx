@@ -11,6 +11,7 @@ import { getSessionTitle } from '../../format/sessions';
 import { spacing } from '../../theme/metrics';
 import { MIN_POINT_COUNT } from '../../track/limits';
 import { SessionGoalCard } from '../Goals/SessionGoalCard';
+import { ExportGpxRow } from '../ImportExport/ExportGpxRow';
 import { SessionRouteRows } from '../Routes/SessionRouteRows';
 import { ShareImageButton } from '../ShareSession/ShareImageButton';
 import { ShareToFeedButton } from '../ShareSession/ShareToFeedButton';
@@ -60,6 +61,13 @@ export function SummaryContent({ session, onDiscardStart }) {
               onOpenChange={setIsTrimOpen}
             />
           )}
+          <ExportGpxRow
+            resource="sessions"
+            id={session.id}
+            name={`${session.localDate} ${getSessionTitle(session)}`}
+            isLocal={session.isLocal}
+            hasDivider
+          />
           <DiscardRow session={session} onDiscardStart={onDiscardStart} />
         </View>
         <RecordingNote session={session} />

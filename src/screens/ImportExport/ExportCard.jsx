@@ -1,0 +1,45 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Download from 'lucide-react-native/icons/download';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { showErrorToast } from '../../components/toast';
+import { useAccount } from '../../data/accountContext';
+import { useArchiveExport } from '../../data/hooks/files';
+import { spacing } from '../../theme/metrics';
+
+export function ExportCard() {
+  const { t } = useTranslation();
+  const { localSessions } = useAccount();
+  const localCount = useStore(localSessions.store, ({ sessions }) => sessions.length);
+  // A toast also reaches a user who left the screen during a long download.
+  const { startExport, isPending } = useArchiveExport({ onError: showErrorToast });
+  return (
+    <Card>
+      <View style={styles.texts}>
+        <Text role="heading" variant="section">
+          {t('files.export.title')}
+        </Text>
+        <Text variant="caption" color="muted">
+          {t('files.export.message')}
+        </Text>
+      </View>
+      {localCount > 0 && (
+        <Notice icon={CloudOff} message={t('files.export.local', { count: localCount })} />
+      )}
+      <Button
+        title={t(isPending ? 'files.export.pending' : 'files.export.start')}
+        icon={Download}
+        variant="contrast"
+        isLoading={isPending}
+        onPress={startExport}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { gap: spacing.xs } });
