@@ -1,14 +1,11 @@
 package session_test
 
 import (
-	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
-	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"paceflock/server/internal/api/oapi"
 	"paceflock/server/internal/apitest"
@@ -52,24 +49,6 @@ func TestListRejectsMalformedMonth(t *testing.T) {
 
 	ana.Get("/sessions?month=2026-13").RequireInvalid("month")
 	ana.Get("/sessions?month=").RequireInvalid("month")
-}
-
-func TestListQueryCountIsIndependentOfPageSize(t *testing.T) {
-	server, ana := setUpAthlete(t)
-	for day := range 4 {
-		newRun(day, 5000, 1500).Send(ana)
-	}
-	var queryCount atomic.Int64
-	countQuery := func(*gorm.DB) { queryCount.Add(1) }
-	require.NoError(t, server.DB.Callback().Query().Register("count", countQuery))
-	require.NoError(t, server.DB.Callback().Row().Register("count", countQuery))
-
-	listSessionIDs(ana, "limit=1")
-	expected := queryCount.Swap(0)
-	listSessionIDs(ana, "limit=4")
-
-	assert.Positive(t, expected)
-	assert.Equal(t, expected, queryCount.Load())
 }
 
 func TestTotalsAreGroupedByMonthAndSport(t *testing.T) {

@@ -81,6 +81,16 @@ func (b *Builder) SwitchMode(mode track.Mode) *Builder {
 	return b
 }
 
+// RoundValues rounds coordinates and distances as the phone does, which gives an upload its real size.
+func (b *Builder) RoundValues() *Builder {
+	for index := range b.Points {
+		point := &b.Points[index]
+		point.Lat, point.Lng = math.Round(point.Lat*1e7)/1e7, math.Round(point.Lng*1e7)/1e7
+		point.DistanceM = math.Round(point.DistanceM*100) / 100
+	}
+	return b
+}
+
 // SplitSegments returns the segments with their points.
 func (b *Builder) SplitSegments() []track.SegmentTrack {
 	return b.Points.SplitSegments(b.Segments)
