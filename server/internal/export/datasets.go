@@ -34,6 +34,7 @@ func ListDatasets() []Dataset {
 			"id, email, display_name, avatar_url, units, share_live_location, premium, zone_lat, zone_lng, zone_radius_m, created_at",
 			"WHERE id = @user",
 		},
+		{"platform-identities", "platform_identities", "provider, subject", ownRows},
 		{"sign-ins", "token_families", "created_at, expires_at", ownRows + " ORDER BY created_at"},
 		{"subscriptions", "subscriptions", "product_id, is_active, expires_at", ownRows},
 		{

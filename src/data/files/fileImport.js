@@ -17,7 +17,13 @@ const TIME_SLICE_MS = 20;
 const MAX_QUEUED_UPLOAD_COUNT = 10;
 const UPLOAD_POLL_INTERVAL_MS = 250;
 
-const IDLE_STATE = { phase: 'idle', fraction: 0, fileName: '', results: [] };
+const IDLE_STATE = {
+  phase: 'idle',
+  isWaitingForUploads: false,
+  fraction: 0,
+  fileName: '',
+  results: [],
+};
 
 function sleep(durationMs) {
   return new Promise((resolve) => setTimeout(resolve, durationMs));
@@ -54,9 +60,17 @@ export function createFileImport(account) {
     }));
   }
 
-  function hasUploadBacklog() {
+  function hasUploadBacklog(minUploadCount) {
     const uploadCount = writeQueue.store.getState().writes.filter(isPendingUpload).length;
-    return onlineManager.isOnline() && uploadCount >= MAX_QUEUED_UPLOAD_COUNT;
+    return onlineManager.isOnline() && uploadCount >= minUploadCount;
+  }
+
+  /** Lets half of the backlog drain, so that the state does not change with every file. */
+  async function waitForUploads(signal) {
+    store.setState({ isWaitingForUploads: true });
+    while (hasUploadBacklog(MAX_QUEUED_UPLOAD_COUNT / 2) && !signal.aborted)
+      await sleep(UPLOAD_POLL_INTERVAL_MS);
+    store.setState({ isWaitingForUploads: false });
   }
 
   async function openSource(file) {
@@ -75,7 +89,7 @@ export function createFileImport(account) {
     async function resolveItem({ session, route, error }) {
       if (error) return { kind: 'failed', code: error.code, value: error.value };
       if (route) return { kind: 'route', route };
-      while (hasUploadBacklog() && !signal.aborted) await sleep(UPLOAD_POLL_INTERVAL_MS);
+      if (hasUploadBacklog(MAX_QUEUED_UPLOAD_COUNT)) await waitForUploads(signal);
       await yieldControl();
       return importSession(session);
     }

@@ -14,7 +14,7 @@ import { useUnitFormat } from '../../format/useUnitFormat';
 export function ImportProgressCard({ summaries }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
-  const { phase, fraction, fileName } = useFileImport();
+  const { phase, fraction, fileName, isWaitingForUploads } = useFileImport();
   const uploadCount = useQueuedWrites(isPendingUpload).length;
   const sumTotal = (key) => summaries.reduce((sum, summary) => sum + summary[key], 0);
   const stats = [
@@ -41,7 +41,7 @@ export function ImportProgressCard({ summaries }) {
       )}
       <Text variant="caption" color="muted">
         {phase === 'running'
-          ? t('files.report.runningNote')
+          ? t(isWaitingForUploads ? 'files.report.waitingNote' : 'files.report.runningNote')
           : t('files.report.uploads', { count: uploadCount })}
       </Text>
     </Card>

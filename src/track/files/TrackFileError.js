@@ -14,6 +14,7 @@ const MESSAGES = {
   encrypted: 'entry is encrypted',
   nested_archive: 'entry is a ZIP archive inside a ZIP archive',
   no_track_files: 'archive has no GPX, TCX or FIT entry',
+  not_activity: 'FIT file is neither an activity nor a course',
   no_positions: 'file has no track or route with positions',
   invalid_time: 'timestamps are not ISO 8601',
   unsupported_sport: 'sport is not a run, walk or ride',

@@ -12,7 +12,8 @@ const MAX_LEG_GAP_MS = 30 * 60_000;
 const MAX_LAP_GAP_MS = 2000;
 
 /** What devices write for a recording that its owner did not name. */
-const GENERATED_NAME = /^(\d{4}-\d\d-\d\d[T\d\s:.+Z-]*|active log.*|.*\.(gpx|tcx|fit))$/i;
+const GENERATED_NAME =
+  /^(\d{4}-\d\d-\d\d[T\d\s:.+Z-]*|route \d{4}-.*|active log.*|.*\.(gpx|tcx|fit))$/i;
 
 function groupLegs(legs) {
   const groups = [];

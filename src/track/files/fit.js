@@ -77,5 +77,9 @@ export async function parseFit(bytes) {
   const files = await new FitParser().parseFilesAsync(bytes).catch((cause) => {
     throw new TrackFileError('malformed', { cause });
   });
+  const hasActivityData = files.some(
+    ({ records, sessions }) => records.length + sessions.length > 0,
+  );
+  if (!hasActivityData) throw new TrackFileError('not_activity');
   return files.flatMap(readLegs);
 }

@@ -18,6 +18,8 @@ import { isZipArchive } from './zip';
  * @property {TrackFileError} [error]
  */
 
+const MAX_FIRST_FIX_AGE_MS = 30 * 60_000;
+
 /** The content decides the format, because pickers and downloads change file names. */
 async function parseLegs(fileBytes, yieldControl) {
   const isGzip = hasSignature(fileBytes, '\x1F\x8B');
@@ -37,7 +39,11 @@ function isRecording(leg) {
 
 function toTimedLeg(leg) {
   const timedLeg = filterFixes(leg, hasTime);
-  for (const line of timedLeg.lines) line.sort((a, b) => a.t - b.t);
+  for (const line of timedLeg.lines) {
+    line.sort((a, b) => a.t - b.t);
+    // Phones start with their last known fix, which would date the session to an earlier day.
+    if (line.length > 2 && line[1].t - line[0].t > MAX_FIRST_FIX_AGE_MS) line.shift();
+  }
   timedLeg.lines.sort((a, b) => a[0].t - b[0].t);
   return timedLeg;
 }

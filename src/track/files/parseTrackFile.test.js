@@ -56,6 +56,10 @@ describe('formats', () => {
       'a first point at 0, 0',
       writeGpx({ lines: [[{ t: getTimeMs(-9), lat: 0, lng: 0 }, ...FIXES]] }),
     ],
+    [
+      'a first point from the day before',
+      writeGpx({ lines: [[{ ...FIXES[0], t: getTimeMs(-86_400) }, ...FIXES]] }),
+    ],
     ['a first point dated 1970', writeGpx({ lines: [[{ ...FIXES[0], t: 0 }, ...FIXES]] })],
   ])('measures %s', async (_, content) => {
     const { track } = await parseSession(content);
@@ -86,6 +90,7 @@ describe('titles', () => {
     ['007', '007'],
     ['2026-03-02T07:00:00Z', ''],
     ['ACTIVE LOG #2', ''],
+    ['Route 2026-03-02 7:00am', ''],
   ])('%s becomes %j', async (name, expected) => {
     expect((await parseSession(writeGpx({ name, lines: [FIXES] }))).title).toBe(expected);
   });
@@ -210,6 +215,7 @@ describe('errors', () => {
     ['malformed', gzipSync(strToU8(GPX)).subarray(0, 900)],
     ['no_positions', '<gpx><wpt lat="45" lon="7"/></gpx>'],
     ['no_positions', writeTcx({ laps: [[FIXES.map(({ t }) => ({ t }))]] })],
+    ['not_activity', writeFit({ fixes: [] })],
     ['too_few_points', writeGpx({ lines: [FIXES.slice(0, 1)] })],
     ['unsupported_sport', GPX.replace('running', 'AlpineSki')],
     [

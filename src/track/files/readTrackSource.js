@@ -18,11 +18,19 @@ async function listTrackFiles(source, yieldControl) {
   const entries = (await listZipEntries(source)).filter((entry) =>
     TRACK_FILE_NAME.test(entry.name),
   );
-  if (entries.length === 0) throw new TrackFileError('no_track_files');
   return entries.map((entry) => ({
     name: entry.name,
     readContent: () => readZipEntry(source, entry, yieldControl),
   }));
+}
+
+async function readItems(file, yieldControl) {
+  try {
+    return await parseTrackFile(await file.readContent(), yieldControl);
+  } catch (error) {
+    if (error instanceof TrackFileError) return [{ error }];
+    throw error;
+  }
 }
 
 /**
@@ -35,26 +43,21 @@ export async function readTrackSource(
   source,
   { onItem, onFileStart = () => {}, yieldControl = () => {} },
 ) {
-  async function reportFileError(fileName, read) {
-    try {
-      await read();
-    } catch (error) {
-      if (!(error instanceof TrackFileError)) throw error;
-      await onItem({ fileName, error });
+  // An archive that cannot be listed is reported like a file that cannot be read.
+  const files = await listTrackFiles(source, yieldControl).catch((error) => [
+    { name: source.name, readContent: () => Promise.reject(error) },
+  ]);
+  let itemCount = 0;
+  for (const [fileIndex, file] of files.entries()) {
+    onFileStart({ fileName: file.name, fileIndex, fileCount: files.length });
+    await yieldControl();
+    for (const item of await readItems(file, yieldControl)) {
+      // A watch's account export holds thousands of FIT files of sleep and step counts.
+      if (files.length > 1 && item.error?.code === 'not_activity') continue;
+      await onItem({ fileName: file.name, ...item });
+      itemCount += 1;
     }
   }
-
-  async function readFile({ name, readContent }) {
-    const items = await parseTrackFile(await readContent(), yieldControl);
-    for (const item of items) await onItem({ fileName: name, ...item });
-  }
-
-  await reportFileError(source.name, async () => {
-    const files = await listTrackFiles(source, yieldControl);
-    for (const [fileIndex, file] of files.entries()) {
-      onFileStart({ fileName: file.name, fileIndex, fileCount: files.length });
-      await yieldControl();
-      await reportFileError(file.name, () => readFile(file));
-    }
-  });
+  if (itemCount === 0)
+    await onItem({ fileName: source.name, error: new TrackFileError('no_track_files') });
 }

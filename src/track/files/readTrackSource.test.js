@@ -32,6 +32,7 @@ test('reads the track files of an archive and ignores its other entries', async 
     'activities/1.GPX': GPX,
     '__MACOSX/activities/._1.GPX': strToU8('metadata'),
     'media/photo.jpg': PHOTO,
+    'monitoring/sleep.fit': writeFit({ fixes: [] }),
     'activities/2.fit.gz': [gzipSync(writeFit({ fixes: FIXES })), STORED],
   });
 
