@@ -39,7 +39,6 @@ export function createFakeFiles({ storage } = {}) {
     async createFormPart(file) {
       return new File([readFakeFile(file)], file.name, { type: file.mimeType });
     },
-    writeTemporaryFile: async (file) => createFakeFile(file),
     // A fake file exists only in its data URI, so there is nothing to delete.
     clearTemporaryFiles: async () => {},
     async downloadFile({ name, mimeType, url, headers }) {

@@ -8,7 +8,6 @@ import {
   read,
   stat,
   unlink,
-  writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { v4 as createUuid } from 'uuid';
 
@@ -66,12 +65,6 @@ export const files = {
   async createFormPart(file) {
     const uri = file.uri.startsWith(FILE_SCHEME) ? convertPathToUri(resolvePath(file)) : file.uri;
     return { uri, name: file.name, type: file.mimeType };
-  },
-
-  async writeTemporaryFile({ name, mimeType, text }) {
-    const path = await preparePath(TEMPORARY_DIRECTORY, name);
-    await writeFile(path, text, 'utf8');
-    return { uri: convertPathToUri(path), name, mimeType };
   },
 
   async clearTemporaryFiles() {

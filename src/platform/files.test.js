@@ -1,12 +1,4 @@
-import {
-  copyFile,
-  downloadFile,
-  exists,
-  read,
-  stat,
-  unlink,
-  writeFile,
-} from '@dr.pogodin/react-native-fs';
+import { copyFile, downloadFile, exists, read, stat, unlink } from '@dr.pogodin/react-native-fs';
 import { files } from './files';
 
 jest.mock('uuid', () => ({ v4: () => 'id' }));
@@ -20,7 +12,6 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({
   read: jest.fn(),
   stat: jest.fn(),
   unlink: jest.fn(),
-  writeFile: jest.fn(),
 }));
 
 const PHOTO = { uri: 'file:///tmp/my%20photo.jpg', name: 'my photo.jpg', mimeType: 'image/jpeg' };
@@ -94,9 +85,10 @@ test('getSizeBytes asks the file system when the picker gave no size', async () 
 });
 
 test('separators in a file name do not leave the exports directory', async () => {
-  const file = await files.writeTemporaryFile({ name: '../5/10 #1.gpx', text: '<gpx/>' });
+  downloadFile.mockReturnValue({ promise: Promise.resolve({ statusCode: 200 }) });
 
-  expect(writeFile).toHaveBeenCalledWith('/app/Caches/exports/..-5-10 #1.gpx', '<gpx/>', 'utf8');
+  const file = await files.downloadFile({ ...DOWNLOAD, name: '../5/10 #1.gpx' });
+
   expect(file.uri).toBe('file:///app/Caches/exports/..-5-10%20%231.gpx');
 });
 

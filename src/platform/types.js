@@ -172,7 +172,6 @@
  * @property {(file: LocalFile, range: { offset: number, length: number }) => Promise<Uint8Array>} readBytes
  *   `range` lies within the file. The result may be shorter than `length`.
  * @property {(file: LocalFile) => Promise<object>} createFormPart A value for `FormData.append`.
- * @property {(file: { name: string, mimeType: string, text: string }) => Promise<LocalFile>} writeTemporaryFile
  * @property {(file: { name: string, mimeType: string, url: string, headers: object }) => Promise<LocalFile>} downloadFile
  *   When the server refuses, the error has its HTTP `status`.
  * @property {() => Promise<void>} clearTemporaryFiles Deletes every written and downloaded file.
