@@ -50,6 +50,7 @@ export function ProgressionCard({ progression }) {
           kind="line"
           label={t('analysis.progression.title')}
           samples={samples}
+          singleSampleMessage={t('analysis.progression.single')}
         />
       ) : (
         <Text color="muted">{t('analysis.progression.empty')}</Text>

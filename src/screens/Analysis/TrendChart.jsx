@@ -1,9 +1,11 @@
+import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { StretchInY } from 'react-native-reanimated';
 import Svg, { Circle, Rect } from 'react-native-svg';
 import { AreaSeries } from '../../components/AreaSeries';
 import { ChartSlider } from '../../components/ChartSlider';
+import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../format/dates';
@@ -53,6 +55,19 @@ function LineSeries({ points, selectedIndex }) {
   );
 }
 
+function SampleText({ valueText, caption }) {
+  return (
+    <View>
+      <Text variant="stat" isTabular>
+        {valueText}
+      </Text>
+      <Text variant="caption" color="muted">
+        {caption}
+      </Text>
+    </View>
+  );
+}
+
 const CHART_KINDS = {
   bar: { getPoints: getBarPoints, Series: BarSeries },
   line: { getPoints: getLinePoints, Series: LineSeries },
@@ -60,9 +75,10 @@ const CHART_KINDS = {
 
 /**
  * A `bar` or `line` chart of `samples` (`{ date, value, valueText, caption }`), under the texts of
- * the selected one. The selection starts at the last sample that has a value.
+ * the selected one. The selection starts at the last sample that has a value. One sample is no
+ * trend, so `singleSampleMessage` replaces the chart.
  */
-export function TrendChart({ kind, label, samples }) {
+export function TrendChart({ kind, label, samples, singleSampleMessage }) {
   const [width, setWidth] = useState(0);
   const [chosenIndex, setChosenIndex] = useState(null);
   const { getPoints, Series } = CHART_KINDS[kind];
@@ -71,16 +87,17 @@ export function TrendChart({ kind, label, samples }) {
   const selectedIndex = Math.min(Math.max(requestedIndex, 0), samples.length - 1);
   const { valueText, caption } = samples[selectedIndex];
 
+  if (samples.length === 1) {
+    return (
+      <View style={styles.chart}>
+        <SampleText valueText={valueText} caption={caption} />
+        <Notice icon={TrendingUp} color="accent" message={singleSampleMessage} />
+      </View>
+    );
+  }
   return (
     <View style={styles.chart}>
-      <View>
-        <Text variant="stat" isTabular>
-          {valueText}
-        </Text>
-        <Text variant="caption" color="muted">
-          {caption}
-        </Text>
-      </View>
+      <SampleText valueText={valueText} caption={caption} />
       <ChartSlider
         label={label}
         valueText={joinDetails(valueText, caption)}

@@ -30,7 +30,12 @@ function WeeklyCard({ title, note, kind, weeks, getValue, formatValue, summary }
   return (
     <Card>
       <SectionHeader title={title} note={note} />
-      <TrendChart kind={kind} label={title} samples={samples} />
+      <TrendChart
+        kind={kind}
+        label={title}
+        samples={samples}
+        singleSampleMessage={t('analysis.singleWeek')}
+      />
       <StatRow stats={stats} fontSize={20} style={styles.summary} />
     </Card>
   );

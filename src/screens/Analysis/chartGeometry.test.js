@@ -21,7 +21,7 @@ test('a faster time is drawn higher', () => {
   expect(faster.y).toBeLessThan(slower.y);
 });
 
-test('a single sample is centered', () => {
+test('samples that span no days are centered', () => {
   expect(getLinePoints([{ date: '2026-06-01', value: 1500 }], SIZE)).toEqual([{ x: 100, y: 10 }]);
 });
 
