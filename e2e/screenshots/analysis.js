@@ -40,6 +40,15 @@ test('a year of runs', async ({ openApp, capture }) => {
   await capture('progression');
 });
 
+test('a single run', async ({ openApp, capture }) => {
+  const user = await createSubscriber();
+  await uploadSession(user, { distanceM: 5200 });
+  const { page } = await openApp({ user });
+  await pressProfileItem({ page }, 'Analysis');
+  await scrollToHeading(page, 'Bests over time');
+  await capture('single-run');
+});
+
 test('the preview for a free user', async ({ openApp, capture }) => {
   const { page } = await openApp({ user: await createUser() });
   await pressProfileItem({ page }, 'Analysis');

@@ -4,9 +4,13 @@ import { captureQueryStates } from '../support/queryStates';
 import { getButton } from '../support/recording';
 import { createUser } from '../support/users';
 
-test('offer, pending and active', async ({ openApp, capture }) => {
-  const { page, failEndpoint } = await openApp({ user: await createUser() });
+test('offline, offer, pending and active', async ({ openApp, capture }) => {
+  const { page, fakes, failEndpoint } = await openApp({ user: await createUser() });
+  await fakes.network.setOnline(false);
   await pressProfileItem({ page }, 'Subscription');
+  await capture('offline');
+
+  await fakes.network.setOnline(true);
   await getButton(page, 'Go Premium').waitFor();
   await capture('offer');
 
