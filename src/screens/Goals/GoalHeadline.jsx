@@ -29,7 +29,11 @@ export function GoalHeadline({ name, fallback, style }) {
   if (!text) return fallback;
   return (
     <Touchable onPress={() => navigation.navigate('Training', { pane: 'goals' })} style={style}>
-      <Headline i18nKey={`goals.feedHeadline.${text.key}`} values={{ name, gap: text.gap }} />
+      <Headline
+        numberOfLines={3}
+        i18nKey={`goals.feedHeadline.${text.key}`}
+        values={{ name, gap: text.gap }}
+      />
     </Touchable>
   );
 }

@@ -6,7 +6,7 @@ import { formatDate } from '../../format/dates';
 import { formatDuration } from '../../format/numbers';
 import { i18n } from '../../i18n/i18n';
 
-// Progress is rounded down and gaps are rounded up, so a goal never looks met before it is.
+// Progress is rounded down and distance gaps are rounded up, so a goal never looks met before it is.
 
 /** `33.2`, without the unit. */
 export function formatProgress(distanceM, { unitLengthM, formatDistance }) {
@@ -30,9 +30,10 @@ export function formatSeconds(durationS) {
   return durationS < 60 ? i18n.t('goals.seconds', { count: durationS }) : formatDuration(durationS);
 }
 
-/** `18 s /km`. */
+/** `18 s /km`. It subtracts the paces as displayed, so that the three figures agree. */
 export function formatPaceGap({ paceSPerKm, paceTargetSPerKm }, { unitLengthM, getPaceUnit }) {
-  const gapS = Math.ceil(((paceSPerKm - paceTargetSPerKm - TOLERANCE) * unitLengthM) / 1000);
+  const roundPace = (sPerKm) => Math.round((sPerKm * unitLengthM) / 1000);
+  const gapS = Math.max(1, roundPace(paceSPerKm) - roundPace(paceTargetSPerKm));
   return `${formatSeconds(gapS)} ${getPaceUnit('run')}`;
 }
 
