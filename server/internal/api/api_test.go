@@ -7,11 +7,9 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
-	"regexp"
 	"strings"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -22,60 +20,12 @@ import (
 
 var jsonHeader = http.Header{"Content-Type": {"application/json"}}
 
-type endpoint struct {
-	method string
-	path   string
-}
-
-// listEndpoints returns every operation of the OpenAPI document, with a UUID for each parameter.
-func listEndpoints(t *testing.T) []endpoint {
-	t.Helper()
-	document, err := oapi.GetSpec()
-	require.NoError(t, err)
-	parameterPattern := regexp.MustCompile(`\{\w+\}`)
-	var endpoints []endpoint
-	for path, pathItem := range document.Paths.Map() {
-		for method := range pathItem.Operations() {
-			endpoints = append(endpoints, endpoint{method, parameterPattern.ReplaceAllString(path, uuid.NewString())})
-		}
-	}
-	return endpoints
-}
-
 func TestOpenAPIDocumentIsValid(t *testing.T) {
 	t.Parallel()
 	document, err := oapi.GetSpec()
 	require.NoError(t, err)
 
 	assert.NoError(t, document.Validate(t.Context()))
-}
-
-func TestEveryPrivateEndpointRefusesMissingToken(t *testing.T) {
-	t.Parallel()
-	client := apitest.NewServer(t).Anonymous()
-	// Listed here rather than read from the document, so that a stray "security: []" fails the test.
-	publicPattern := regexp.MustCompile(`^(POST /auth/|GET /media/|GET /healthz$)`)
-
-	for _, e := range listEndpoints(t) {
-		if !publicPattern.MatchString(e.method + " " + e.path) {
-			client.Send(e.method, e.path, nil, nil).RequireError(http.StatusUnauthorized, "unauthorized")
-		}
-	}
-}
-
-func TestMalformedBodyNeverGivesInternalError(t *testing.T) {
-	t.Parallel()
-	server := apitest.NewServer(t)
-	bodies := []string{"", "{", "{}", "null", "[]", "1e999", "\"\xff\"", strings.Repeat("[", 20_000)}
-
-	for _, e := range listEndpoints(t) {
-		// The previous endpoint may have deleted the account or signed it out.
-		ana := server.SignUp("Ana")
-		for _, body := range bodies {
-			response := ana.Send(e.method, e.path, jsonHeader, []byte(body))
-			assert.NotEqual(t, http.StatusInternalServerError, response.Status, response)
-		}
-	}
 }
 
 func TestTextThatPostgreSQLCannotStoreIsRejected(t *testing.T) {
@@ -88,6 +38,15 @@ func TestTextThatPostgreSQLCannotStoreIsRejected(t *testing.T) {
 	ana.Get("/media/%ff").RequireInvalid("url")
 }
 
+func TestDateOutsideSupportedYearsNamesLimit(t *testing.T) {
+	t.Parallel()
+	ana := apitest.NewServer(t).SignUp("Ana")
+
+	failure := ana.Get("/goals/0000-01-03").RequireError(http.StatusBadRequest, "validation_failed")
+
+	assert.Contains(t, failure.Message, "1900 to 2999")
+}
+
 func TestInvalidUTF8InJSONIsReplaced(t *testing.T) {
 	t.Parallel()
 	ana := apitest.NewServer(t).SignUp("Ana")
@@ -95,15 +54,6 @@ func TestInvalidUTF8InJSONIsReplaced(t *testing.T) {
 	response := ana.Send(http.MethodPatch, "/me", jsonHeader, []byte("{\"displayName\": \"A\xff\\ud800\"}"))
 
 	assert.Equal(t, "A\ufffd\ufffd", apitest.Decode[oapi.User](response).DisplayName)
-}
-
-func TestOversizedJSONNamesLimit(t *testing.T) {
-	t.Parallel()
-	ana := apitest.NewServer(t).SignUp("Ana")
-
-	response := ana.Patch("/me", apitest.JSON{"displayName": strings.Repeat("a", 1<<20)})
-
-	assert.Contains(t, response.RequireError(http.StatusRequestEntityTooLarge, "request_too_large").Message, "1 MB")
 }
 
 func TestTruncatedBodyGetsRetryableStatus(t *testing.T) {

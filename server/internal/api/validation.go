@@ -7,6 +7,7 @@ import (
 	"net/http"
 	"slices"
 	"strings"
+	"time"
 	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
@@ -21,6 +22,10 @@ const (
 	maxJSONBytes = 1 << 20
 	// The margin holds the multipart boundaries and part headers.
 	maxMultipartBytes = media.MaxFileBytes + 64<<10
+
+	// Responses hold the weeks around a date, whose years must have four digits too.
+	minDateYear = 1900
+	maxDateYear = 2999
 
 	invalidTextReason = "must be UTF-8 text without NUL characters"
 )
@@ -45,6 +50,9 @@ func validateRequest(c *gin.Context, op operation) error {
 			ExcludeRequestBody: op.isMultipart,
 			// The generated code then binds the validated value instead of parsing the body again.
 			KeepValidatedValue: true,
+			SchemaValidationOptions: []openapi3.SchemaValidationOption{
+				openapi3.WithStringFormatValidator("date", openapi3.NewCallbackValidator(validateDate)),
+			},
 		},
 	})
 	if err != nil {
@@ -68,6 +76,14 @@ func convertValidationError(err error) error {
 		field, reason = cmp.Or(strings.Join(schemaErr.JSONPointer(), "."), field), schemaErr.Reason
 	}
 	return apperror.Invalid(field, reason)
+}
+
+func validateDate(text string) error {
+	date, err := time.Parse(time.DateOnly, text)
+	if err != nil || date.Year() < minDateYear || date.Year() > maxDateYear {
+		return fmt.Errorf("must be YYYY-MM-DD in the years %d to %d", minDateYear, maxDateYear)
+	}
+	return nil
 }
 
 // validateText rejects strings that PostgreSQL cannot store or compare, wherever they appear.
