@@ -10,6 +10,7 @@ import (
 
 	"paceflock/server/internal/api/oapi"
 	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/database"
 )
 
 // writeError is the only mapping from errors to responses.
@@ -18,6 +19,10 @@ func writeError(c *gin.Context, err error) {
 	// retry the request rather than treat it as rejected.
 	if c.Request.Context().Err() != nil {
 		err = apperror.Unavailable("timeout", "the request timed out or was canceled")
+	}
+	if database.IsConnectionFailure(err) {
+		_ = c.Error(err) // Attached for logRequest.
+		err = newDatabaseUnavailableError()
 	}
 
 	status := http.StatusInternalServerError
@@ -39,6 +44,10 @@ func writeError(c *gin.Context, err error) {
 	if !c.Writer.Written() {
 		c.JSON(status, body)
 	}
+}
+
+func newDatabaseUnavailableError() error {
+	return apperror.Unavailable("database_unavailable", "PostgreSQL is unreachable")
 }
 
 func getStatus(kind apperror.Kind) int {

@@ -5,7 +5,6 @@ import (
 	"time"
 
 	"paceflock/server/internal/api/oapi"
-	"paceflock/server/internal/apperror"
 )
 
 const healthTimeout = 2 * time.Second
@@ -16,7 +15,7 @@ func (s *server) GetHealth(c context.Context, _ oapi.GetHealthRequestObject) (oa
 	defer cancel()
 
 	if s.Pool.PingContext(ctx) != nil {
-		return nil, apperror.Unavailable("database_unavailable", "PostgreSQL is unreachable")
+		return nil, newDatabaseUnavailableError()
 	}
 	status := oapi.HealthStatusOk
 	if s.Redis.Ping(ctx).Err() != nil {

@@ -78,6 +78,9 @@ func New(ctx context.Context, options Options) (*App, error) {
 }
 
 func (a *App) initialize(ctx context.Context) error {
+	if err := a.pool.PingContext(ctx); err != nil {
+		return fmt.Errorf("connect to DATABASE_URL: %w", err)
+	}
 	err := database.Migrate(ctx, a.pool)
 	if err != nil {
 		return err
