@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorNotice, Notice } from './Notice';
+import { ErrorNotice, Notice } from './state/Notice';
 import { TextButton } from './TextButton';
 
 /**

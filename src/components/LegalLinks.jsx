@@ -3,8 +3,8 @@ import { Linking, StyleSheet } from 'react-native';
 import { usePlatform } from '../platformContext';
 import { spacing } from '../theme/metrics';
 import { Row } from './Row';
+import { showToast } from './state/toast';
 import { TextButton } from './TextButton';
-import { showToast } from './toast';
 
 /** Those of `names` (`termsUrl`, `privacyUrl`, `contactUrl`) that this build's configuration has. */
 export function LegalLinks({ names, style }) {

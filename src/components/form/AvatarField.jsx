@@ -8,8 +8,8 @@ import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/tone';
 import { Avatar } from '../Avatar';
+import { showToast } from '../state/toast';
 import { Text } from '../Text';
-import { showToast } from '../toast';
 import { Touchable } from '../Touchable';
 
 const AVATAR_SIZE = 104;

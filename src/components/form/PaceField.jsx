@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { Sheet } from '../sheet/Sheet';
 import { createPaceScale } from './paceScale';
 import { PickerField } from './PickerField';
 import { ValueSlider } from './ValueSlider';

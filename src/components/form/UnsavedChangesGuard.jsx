@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../ConfirmSheet';
+import { ConfirmSheet } from '../sheet/ConfirmSheet';
 
 /** Asks before Close, Back or a swipe drops what was entered in the form of `control`. */
 export function UnsavedChangesGuard({ control }) {

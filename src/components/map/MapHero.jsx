@@ -5,8 +5,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { Button } from '../Button';
 import { IconButton } from '../IconButton';
-import { useContentInsets } from '../Screen';
-import { Sheet } from '../Sheet';
+import { useContentInsets } from '../page/Screen';
+import { Sheet } from '../sheet/Sheet';
 
 const WINDOW_HEIGHT_RATIO = 0.38;
 

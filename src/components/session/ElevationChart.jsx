@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Svg from 'react-native-svg';
-import { AreaSeries } from '../AreaSeries';
-import { ChartSlider } from '../ChartSlider';
+import { AreaSeries } from '../chart/AreaSeries';
+import { ChartSlider } from '../chart/ChartSlider';
 import { createElevationGeometry } from './elevationGeometry';
 
 const HEIGHT = 104;

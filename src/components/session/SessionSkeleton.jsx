@@ -1,5 +1,5 @@
 import { radii } from '../../theme/metrics';
-import { Skeleton } from '../Skeleton';
+import { Skeleton } from '../state/Skeleton';
 
 export function SessionSkeleton() {
   return (

@@ -1,8 +1,8 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
 import { radii } from '../../theme/metrics';
-import { Notice } from '../Notice';
-import { Skeleton } from '../Skeleton';
+import { Notice } from '../state/Notice';
+import { Skeleton } from '../state/Skeleton';
 import { SessionElevation } from './SessionElevation';
 import { SplitsCard } from './SplitsCard';
 

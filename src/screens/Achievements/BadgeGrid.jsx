@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { BadgeMedal } from '../../components/BadgeMedal';
 import { RadialGlow } from '../../components/Gradients';
 import { ProgressBar } from '../../components/ProgressBar';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDay } from '../../format/dates';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/tone';
-import { BadgeMedal } from './BadgeMedal';
 
 const SKELETON_CELL_COUNT = 12;
 

@@ -3,19 +3,19 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { BadgeMedal, getMedalStyle } from '../../components/BadgeMedal';
 import { Button } from '../../components/Button';
 import { RadialGlow } from '../../components/Gradients';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { formatBadgeValue, formatLockedValue } from '../../format/badges';
 import { formatDate } from '../../format/dates';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { medalColors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { BadgeMedal, getMedalStyle } from './BadgeMedal';
-import { formatBadgeValue, formatLockedValue } from './formatBadgeValue';
 
 function LabeledValue({ label, value, align }) {
   return (

@@ -3,19 +3,19 @@ import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AthleteHeading } from '../../components/AthleteHeading';
-import { AthleteTotalsCard } from '../../components/AthleteTotalsCard';
+import { AthleteHeading } from '../../components/athlete/AthleteHeading';
+import { AthleteTotalsCard } from '../../components/athlete/AthleteTotalsCard';
 import { Chip, ChipRow } from '../../components/Chip';
-import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
-import { PagedList } from '../../components/PagedList';
+import { PagedList } from '../../components/page/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { SessionRow } from '../../components/session/SessionRow';
+import { EmptyState } from '../../components/state/EmptyState';
+import { Notice } from '../../components/state/Notice';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useAccount } from '../../data/accountContext';
 import { useAthleteSessions } from '../../data/hooks/privacy';
 import { sumTotals } from '../../data/sessions/sessionTotals';
 import { spacing } from '../../theme/metrics';
-import { SessionRow } from '../History/SessionRow';
 import { SharedCrews } from './SharedCrews';
 
 function renderSession({ item }) {

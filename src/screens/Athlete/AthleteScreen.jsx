@@ -1,12 +1,12 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
 import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useAthlete } from '../../data/hooks/privacy';
 import { radii, spacing } from '../../theme/metrics';
 import { useSafetyMenu } from '../Safety/useSafetyMenu';

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ChipRow } from '../../components/Chip';
+import { CrewEmblem } from '../../components/CrewEmblem';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { radii, spacing } from '../../theme/metrics';
-import { CrewEmblem } from '../Crews/CrewEmblem';
 
 export function SharedCrews({ crews }) {
   const { t } = useTranslation();

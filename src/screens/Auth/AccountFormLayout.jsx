@@ -1,10 +1,10 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Headline } from '../../components/Headline';
 import { IconTile } from '../../components/IconTile';
-import { ErrorNotice } from '../../components/Notice';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
+import { ErrorNotice } from '../../components/state/Notice';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../data/accountContext';
 import { spacing } from '../../theme/metrics';

@@ -5,7 +5,7 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/form/FormField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { useSubmit } from '../../components/form/useSubmit';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/state/Notice';
 import { useServices } from '../../data/accountContext';
 import { currentPasswordRules, MIN_PASSWORD_BYTES, newPasswordRules } from './credentialRules';
 import { EmailField } from './EmailField';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSubmit } from '../../components/form/useSubmit';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/state/Notice';
 import { useServices } from '../../data/accountContext';
 import { usePlatform } from '../../platformContext';
 import { LinkAccountSheet } from './LinkAccountSheet';

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { showErrorToast, showToast } from '../../components/toast';
 import { useServices } from '../../data/accountContext';
 import { usePlatform } from '../../platformContext';
 

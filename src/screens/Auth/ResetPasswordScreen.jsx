@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/form/FormField';
 import { TextField } from '../../components/form/TextField';
 import { useSubmit } from '../../components/form/useSubmit';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/state/toast';
 import { useAccount, useServices } from '../../data/accountContext';
 import { fonts, TABULAR_DIGITS } from '../../theme/typography';
 import { AccountFormLayout } from './AccountFormLayout';

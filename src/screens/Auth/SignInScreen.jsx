@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/state/Notice';
 import { useServices } from '../../data/accountContext';
 import { AuthLayout } from './AuthLayout';
 import { CredentialsForm } from './CredentialsForm';

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/form/FormField';
 import { PasswordField } from '../../components/form/PasswordField';
 import { useSubmit } from '../../components/form/useSubmit';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/state/toast';
 import { useAccountActions } from '../../data/hooks/account';
 import { useMe } from '../../data/hooks/profile';
 import { AccountFormLayout } from '../Auth/AccountFormLayout';

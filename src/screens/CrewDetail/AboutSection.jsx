@@ -6,8 +6,8 @@ import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
 import { useCrewMembers } from '../../data/hooks/crews';
+import { formatMemberCount } from '../../format/crews';
 import { spacing } from '../../theme/metrics';
-import { formatMemberCount } from '../Crews/crewText';
 
 const AVATAR_COUNT = 3;
 

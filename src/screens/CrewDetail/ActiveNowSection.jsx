@@ -5,14 +5,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
+import { useIsOnline } from '../../components/state/useIsOnline';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useIsOnline } from '../../components/useIsOnline';
 import { useActiveCrewmates, usePresenceQuery } from '../../data/hooks/presence';
+import { formatPresence } from '../../format/crews';
 import { getFirstName } from '../../format/text';
 import { spacing } from '../../theme/metrics';
-import { formatPresence } from '../Crews/crewText';
 
 function NobodyActive() {
   const { t } = useTranslation();

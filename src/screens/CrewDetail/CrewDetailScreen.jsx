@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { useCrewActions } from '../../data/hooks/crews';
 import { CrewIntroduction } from '../Crews/CrewIntroduction';
 import { CrewLoader } from '../Crews/CrewLoader';

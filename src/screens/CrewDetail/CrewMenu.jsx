@@ -7,11 +7,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { showToast } from '../../components/toast';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
+import { showToast } from '../../components/state/toast';
 import { useCrewActions } from '../../data/hooks/crews';
+import { formatInviteCode } from '../../format/inviteCode';
 import { CrewConfirmSheet } from '../Crews/CrewConfirmSheet';
-import { formatInviteCode } from '../Crews/inviteCode';
 
 export function CrewMenu({ crew, ...sheetProps }) {
   const { t } = useTranslation();

@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { getCrewAppearance } from '../../components/CrewEmblem';
+import { Sheet } from '../../components/sheet/Sheet';
+import { ErrorNotice } from '../../components/state/Notice';
 import { Text } from '../../components/Text';
+import { formatInviteCode, getInviteUrl } from '../../format/inviteCode';
 import { usePlatform } from '../../platformContext';
 import { spacing } from '../../theme/metrics';
-import { getCrewAppearance } from '../Crews/CrewEmblem';
-import { formatInviteCode, getInviteUrl } from '../Crews/inviteCode';
 
 export function InviteSheet({ crew, ...sheetProps }) {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/state/toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useCrewActions } from '../../data/hooks/crews';
 import { LiveSharingToggle } from '../Crews/LiveSharingToggle';

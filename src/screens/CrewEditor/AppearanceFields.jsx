@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CREW_ICONS } from '../../components/CrewEmblem';
 import { Field } from '../../components/form/Field';
 import { GradientFill } from '../../components/Gradients';
 import { Touchable } from '../../components/Touchable';
@@ -8,7 +9,6 @@ import { colors } from '../../theme/colors';
 import { crewGradients } from '../../theme/crewGradients';
 import { radii } from '../../theme/metrics';
 import { createStylesHook, usePalette } from '../../theme/tone';
-import { CREW_ICONS } from '../Crews/CrewEmblem';
 
 const COLUMN_COUNT = 6;
 const CELL_PADDING = 3;

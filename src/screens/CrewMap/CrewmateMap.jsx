@@ -2,8 +2,8 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { TrackMap } from '../../components/map/TrackMap';
-import { useContentInsets } from '../../components/Screen';
-import { useRetainedValue } from '../../components/useRetainedValue';
+import { useContentInsets } from '../../components/page/Screen';
+import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { getBounds, offsetCoordinate } from '../../track/geometry';
 import { CrewmateMarker } from './CrewmateMarker';
 

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Tag } from '../../components/Tag';
+import { formatPresence } from '../../format/crews';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook, usePalette } from '../../theme/tone';
-import { formatPresence } from '../Crews/crewText';
 
 function FollowStatus({ hasPosition, isSelected }) {
   const { t } = useTranslation();

@@ -1,17 +1,17 @@
 import { useMutation } from '@tanstack/react-query';
 import UserRoundCheck from 'lucide-react-native/icons/user-round-check';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow';
 import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { Skeleton } from '../../components/Skeleton';
-import { showErrorToast, showToast } from '../../components/toast';
+import { PagedList } from '../../components/page/PagedList';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { EmptyState } from '../../components/state/EmptyState';
+import { Skeleton } from '../../components/state/Skeleton';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { useCrewActions, useCrewBans } from '../../data/hooks/crews';
 import { formatDate } from '../../format/dates';
-import { ActionRow } from '../Crews/ActionRow';
 import { getShownUser } from './getShownUser';
 
 function BanRow({ crewId, ban }) {

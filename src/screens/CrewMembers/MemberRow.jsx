@@ -1,12 +1,12 @@
 import Crown from 'lucide-react-native/icons/crown';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
 import { formatDate } from '../../format/dates';
 import { joinDetails } from '../../format/text';
-import { ActionRow } from '../Crews/ActionRow';
 import { getShownUser } from './getShownUser';
 
 export function MemberRow({ member, presence, onPress, onManage }) {

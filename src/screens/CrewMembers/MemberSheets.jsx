@@ -1,8 +1,8 @@
 import Crown from 'lucide-react-native/icons/crown';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { showToast } from '../../components/toast';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
+import { showToast } from '../../components/state/toast';
 import { useCrewActions } from '../../data/hooks/crews';
 import { CrewConfirmSheet } from '../Crews/CrewConfirmSheet';
 

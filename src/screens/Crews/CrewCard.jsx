@@ -1,11 +1,11 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../components/Card';
+import { getCrewAppearance } from '../../components/CrewEmblem';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { formatCrewAccess, formatMemberCount } from '../../format/crews';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { getCrewAppearance } from './CrewEmblem';
-import { formatCrewAccess, formatMemberCount } from './crewText';
 
 const MIN_REGULAR_WIDTH = 360;
 

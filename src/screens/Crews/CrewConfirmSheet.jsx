@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 
 const DESTRUCTIVE_KINDS = ['leave', 'delete', 'remove'];
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
+import { CrewEmblem, getCrewAppearance } from '../../components/CrewEmblem';
 import { RadialGlow } from '../../components/Gradients';
+import { useContentInsets } from '../../components/page/Screen';
 import { Row } from '../../components/Row';
-import { useContentInsets } from '../../components/Screen';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
+import { formatCrewDetails } from '../../format/crews';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
-import { CrewEmblem, getCrewAppearance } from './CrewEmblem';
-import { formatCrewDetails } from './crewText';
 
 const HEADER_CLEARANCE = 72;
 

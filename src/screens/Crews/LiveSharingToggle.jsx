@@ -1,6 +1,6 @@
 import Radio from 'lucide-react-native/icons/radio';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/state/toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useMe, useProfileActions } from '../../data/hooks/profile';
 import { useZonePrompt } from '../PrivacyZone/useZonePrompt';

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActionRow } from '../../components/ActionRow';
 import { Button } from '../../components/Button';
+import { CrewEmblem } from '../../components/CrewEmblem';
 import { useCrewActions } from '../../data/hooks/crews';
+import { formatMemberCount } from '../../format/crews';
 import { joinDetails } from '../../format/text';
-import { ActionRow } from './ActionRow';
-import { CrewEmblem } from './CrewEmblem';
-import { formatMemberCount } from './crewText';
 import { useJoinCrew } from './useJoinCrew';
 
 const SHORT_FIRST_SENTENCE = /^(.{1,40}?)(?:[.!?]+\s|[.!?]*$|\n)/;

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { showErrorToast, showToast } from '../../components/toast';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { usePlatform } from '../../platformContext';
 
 /** A mutation over `joinCrew`, which resolves to the crew, that tells the user its outcome. */

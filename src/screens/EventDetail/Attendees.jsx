@@ -6,7 +6,7 @@ import { ExpandingList } from '../../components/ExpandingList';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../data/accountContext';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { getViewBounds } from '../../components/map/TrackMap';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
 import { MeetingPointMap } from '../Events/MeetingPointMap';
 import { useRouteLines } from '../Routes/useRouteLines';
 

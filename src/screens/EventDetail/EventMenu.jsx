@@ -5,8 +5,8 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useEventActions } from '../../data/hooks/events';
 import { ReportSheet } from '../Safety/ReportSheet';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SectionHeader } from '../../components/SectionHeader';
 import { spacing } from '../../theme/metrics';
-import { RouteElevation } from '../RouteDetail/RouteElevation';
+import { RouteElevation } from '../Routes/RouteElevation';
 import { RouteRow } from '../Routes/RouteRow';
 import { useRouteNavigation } from '../Routes/useRouteNavigation';
 

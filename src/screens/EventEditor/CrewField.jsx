@@ -1,8 +1,8 @@
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
 import { PickerField } from '../../components/form/PickerField';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
 import { useOwnCrews } from '../../data/hooks/crews';
 
 /** One of the user's crews. `value` is its ID, or null for none. */

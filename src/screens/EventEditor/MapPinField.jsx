@@ -7,7 +7,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { Field } from '../../components/form/Field';
 import { IconButton } from '../../components/IconButton';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/state/Notice';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useCurrentLocation } from '../../data/hooks/location';

@@ -1,11 +1,11 @@
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useEvent } from '../../data/hooks/events';
 import { radii } from '../../theme/metrics';
 

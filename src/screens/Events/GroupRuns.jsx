@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { ExpandingList } from '../../components/ExpandingList';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useGroupRuns } from '../../data/hooks/events';
 import { spacing } from '../../theme/metrics';
 import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';

@@ -1,5 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { radii, spacing } from '../../theme/metrics';
 import { MeetingPointMap } from './MeetingPointMap';
 

@@ -1,4 +1,4 @@
-import { PaneScreen } from '../../components/PaneScreen';
+import { PaneScreen } from '../../components/page/PaneScreen';
 import { CrewsPane } from '../Crews/CrewsPane';
 import { EventsPane } from '../Events/EventsPane';
 import { RoutesPane } from '../Routes/RoutesPane';

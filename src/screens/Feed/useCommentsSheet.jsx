@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { usePost } from '../../data/hooks/feed';
 import { getSessionTitle } from '../../format/sessions';
 import { getFirstName, joinDetails } from '../../format/text';

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { PagedList } from '../../components/PagedList';
-import { Skeleton } from '../../components/Skeleton';
+import { PagedList } from '../../components/page/PagedList';
+import { SessionRow } from '../../components/session/SessionRow';
 import { SPORT_ICONS } from '../../components/SportPicker';
+import { EmptyState } from '../../components/state/EmptyState';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useSessionHistory } from '../../data/hooks/sessions';
 import { HistoryHeader } from './HistoryHeader';
 import { insertWeekHeaders } from './insertWeekHeaders';
-import { SessionRow } from './SessionRow';
 import { WeekHeader } from './WeekHeader';
 
 const NO_FILTER = {};

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
 import { Chip } from '../../components/Chip';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
 import { formatDate } from '../../format/dates';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';

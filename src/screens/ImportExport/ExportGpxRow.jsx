@@ -2,7 +2,7 @@ import FileDown from 'lucide-react-native/icons/file-down';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { ListRow } from '../../components/ListRow';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/state/toast';
 import { useGpxExport } from '../../data/hooks/files';
 import { usePalette } from '../../theme/tone';
 

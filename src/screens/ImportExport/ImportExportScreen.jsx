@@ -1,7 +1,7 @@
 import { Headline } from '../../components/Headline';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
 import { useFileImport } from '../../data/hooks/files';
 import { ExportCard } from './ExportCard';
 import { ImportCard } from './ImportCard';

@@ -9,6 +9,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
 import { TrackThumbnail } from '../../components/map/TrackThumbnail';
+import { SessionRow } from '../../components/session/SessionRow';
 import { fromLocalSummary } from '../../data/sessions/sessionView';
 import { formatDay } from '../../format/dates';
 import { formatNumber } from '../../format/numbers';
@@ -18,7 +19,6 @@ import { radii } from '../../theme/metrics';
 import { MAX_ARCHIVE_SIZE_GB, MAX_FILE_SIZE_MB } from '../../track/files/TrackFileError';
 import { MAX_DURATION_DAYS, MAX_POINT_COUNT } from '../../track/limits';
 import { encodePolyline } from '../../track/polyline';
-import { SessionRow } from '../History/SessionRow';
 
 function ResultCard(listRowProps) {
   return (

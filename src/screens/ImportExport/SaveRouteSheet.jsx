@@ -2,14 +2,14 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useSubmit } from '../../components/form/useSubmit';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { SportPicker } from '../../components/SportPicker';
+import { ErrorNotice } from '../../components/state/Notice';
 import { useFileImport } from '../../data/hooks/files';
 import { useRouteActions } from '../../data/hooks/routes';
+import { toRouteGeometry } from '../../data/routes/toRouteGeometry';
 import { RouteNameField } from '../Routes/RouteNameField';
 import { useRouteNavigation } from '../Routes/useRouteNavigation';
-import { toRouteGeometry } from './toRouteGeometry';
 
 const FILE_EXTENSION = /\.\w+(\.gz)?$/i;
 

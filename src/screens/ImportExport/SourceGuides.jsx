@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { spacing } from '../../theme/metrics';
 
 const SOURCES = ['strava', 'garmin', 'apple', 'other'];

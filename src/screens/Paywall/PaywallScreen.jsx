@@ -1,24 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
+import { useIsCompact } from '../../components/page/useIsCompact';
+import { PremiumGlow } from '../../components/premium/PremiumGlow';
+import { PremiumHeading } from '../../components/premium/PremiumHeading';
+import { TrendArtwork } from '../../components/premium/TrendArtwork';
+import { showToast } from '../../components/state/toast';
+import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/toast';
-import { useRetainedValue } from '../../components/useRetainedValue';
 import { usePremiumState, useProducts } from '../../data/hooks/subscription';
 import { usePlatform } from '../../platformContext';
-import { useIsCompact } from '../Record/useIsCompact';
 import { BenefitList } from './BenefitList';
 import { usePurchase, useRestore } from './billingActions';
-import { PremiumGlow } from './PremiumGlow';
-import { PremiumHeading } from './PremiumHeading';
 import { ProductOffer } from './ProductOffer';
 import { PurchaseFooter } from './PurchaseFooter';
 import { RoutesArtwork } from './RoutesArtwork';
 import { ActiveStatusCard, PendingStatusCard } from './StatusCards';
-import { TrendArtwork } from './TrendArtwork';
 
 /** `reason` is `routeLimit` or `analysis` when the user came for that, and returns to it after. */
 export function PaywallScreen({ navigation, route }) {

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../components/Row';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { radii } from '../../theme/metrics';
 import { getSavingPercent } from './getSavingPercent';

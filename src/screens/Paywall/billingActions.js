@@ -1,4 +1,4 @@
-import { showErrorToast, showToast } from '../../components/toast';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { ApiError } from '../../data/api/ApiError';
 import { useBillingMutation } from '../../data/hooks/subscription';
 import { i18n } from '../../i18n/i18n';

@@ -4,9 +4,9 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/toast';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { showToast } from '../../components/state/toast';
 import { usePlanActions } from '../../data/hooks/plans';
 
 /** The rows that reschedule, repeat and delete `plan`. */

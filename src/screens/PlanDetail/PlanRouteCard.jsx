@@ -3,9 +3,9 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PolylineMap } from '../../components/map/PolylineMap';
 import { useRoute } from '../../data/hooks/routes';
+import { formatRouteSize } from '../../format/routes';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { spacing } from '../../theme/metrics';
-import { formatRouteSize } from '../Routes/routeText';
 import { useRouteNavigation } from '../Routes/useRouteNavigation';
 
 const MAP_PADDING = { top: 20, right: 20, bottom: 20, left: 20 };

@@ -2,7 +2,7 @@ import { isSameDay } from 'date-fns/isSameDay';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/state/EmptyState';
 import { Text } from '../../components/Text';
 import { formatIsoDate, getWeekStart } from '../../format/dates';
 import { spacing } from '../../theme/metrics';

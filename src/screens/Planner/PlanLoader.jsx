@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
-import { useRetainedValue } from '../../components/useRetainedValue';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
+import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { usePlan } from '../../data/hooks/plans';
 
 /**

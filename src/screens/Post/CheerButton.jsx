@@ -10,7 +10,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/state/toast';
 import { usePlatform } from '../../platformContext';
 import { colors } from '../../theme/colors';
 import { radii } from '../../theme/metrics';

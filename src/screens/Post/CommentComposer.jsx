@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { FormField } from '../../components/form/FormField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { IconButton } from '../../components/IconButton';
-import { ErrorNotice } from '../../components/Notice';
+import { ErrorNotice } from '../../components/state/Notice';
 import { getTextRules } from '../../data/api/fieldRules';
 import { useCommentDraft, useFeedActions } from '../../data/hooks/feed';
 import { radii, spacing } from '../../theme/metrics';

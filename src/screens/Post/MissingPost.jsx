@@ -1,6 +1,6 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyState } from '../../components/state/EmptyState';
 
 export function MissingPost({ action }) {
   const { t } = useTranslation();

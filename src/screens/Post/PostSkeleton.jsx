@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Row';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { radii, spacing } from '../../theme/metrics';
 
 export function PostSkeleton() {

@@ -1,7 +1,7 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { showErrorToast } from '../../components/toast';
+import { Notice } from '../../components/state/Notice';
+import { showErrorToast } from '../../components/state/toast';
 import { usePlatform } from '../../platformContext';
 
 /** Why `useLocateAction` found no position. Otherwise it draws nothing. */

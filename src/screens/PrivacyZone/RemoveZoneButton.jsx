@@ -1,9 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
-import { showToast } from '../../components/toast';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { showToast } from '../../components/state/toast';
 import { usePrivacyActions } from '../../data/hooks/privacy';
 import { useMe } from '../../data/hooks/profile';
 

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { PinMarker } from '../../components/map/markers';
 import { TrackMap } from '../../components/map/TrackMap';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
 import { useCurrentLocation } from '../../data/hooks/location';
 import { useSessionHistory } from '../../data/hooks/sessions';
 import { mapColors } from '../../theme/colors';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ValueSlider } from '../../components/form/ValueSlider';
 import { Headline } from '../../components/Headline';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
 import { Text } from '../../components/Text';
 import fieldLimits from '../../data/api/fieldLimits.json';
 import { useUnitFormat } from '../../format/useUnitFormat';

@@ -3,10 +3,10 @@ import Shield from 'lucide-react-native/icons/shield';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useSheetAction } from '../../components/sheet/useSheetAction';
 import { useAccount } from '../../data/accountContext';
 import { useSetting } from '../../data/hooks/settings';
-import { useSheetAction } from '../Record/useSheetAction';
 import { ZoneArtwork } from './ZoneArtwork';
 
 /**

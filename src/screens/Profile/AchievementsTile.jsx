@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import Award from 'lucide-react-native/icons/award';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { BadgeMedal } from '../../components/BadgeMedal';
 import { IconTile } from '../../components/IconTile';
 import { Row } from '../../components/Row';
+import { listEarnedBadges, sortBadges } from '../../data/badges/badgeOrder';
 import { useBadges } from '../../data/hooks/badges';
-import { BadgeMedal } from '../Achievements/BadgeMedal';
-import { listEarnedBadges, sortBadges } from '../Achievements/badgeOrder';
 import { ProfileTile } from './ProfileTile';
 
 const MEDAL_COUNT = 3;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useTranslation } from 'react-i18next';
-import { AthleteHeading } from '../../components/AthleteHeading';
+import { AthleteHeading } from '../../components/athlete/AthleteHeading';
 import { IconButton } from '../../components/IconButton';
 import { useMe } from '../../data/hooks/profile';
 

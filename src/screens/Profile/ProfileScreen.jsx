@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
+import { Screen } from '../../components/page/Screen';
+import { ScrollContent } from '../../components/page/ScrollContent';
 import { Row } from '../../components/Row';
-import { Screen } from '../../components/Screen';
-import { ScrollContent } from '../../components/ScrollContent';
 import { useAccount } from '../../data/accountContext';
 import { spacing } from '../../theme/metrics';
 import { AboutLinks } from './AboutLinks';

@@ -3,7 +3,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { showErrorToast } from '../../components/toast';
+import { showErrorToast } from '../../components/state/toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useMe, useProfileActions } from '../../data/hooks/profile';
 import { useSetting } from '../../data/hooks/settings';

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { AthleteTotalsCard } from '../../components/AthleteTotalsCard';
+import { AthleteTotalsCard } from '../../components/athlete/AthleteTotalsCard';
+import { getCurrentStreak } from '../../data/badges/getCurrentStreak';
 import { useBadges } from '../../data/hooks/badges';
 import { useSessionTotals } from '../../data/hooks/sessions';
 import { sumTotals } from '../../data/sessions/sessionTotals';
 import { formatNumber, MISSING_VALUE } from '../../format/numbers';
-import { getCurrentStreak } from './getCurrentStreak';
 
 export function TotalsCard() {
   const { t } = useTranslation();

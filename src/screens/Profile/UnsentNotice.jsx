@@ -3,7 +3,7 @@ import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/state/Notice';
 import { useQueuedWrites } from '../../data/hooks/writes';
 
 // A write that is sent at once must not shift the settings under the user's finger.

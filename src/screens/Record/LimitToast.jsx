@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/state/toast';
 import { useRecorderState } from '../../data/hooks/recorder';
 import { formatNumber } from '../../format/numbers';
 import { MAX_DURATION_DAYS, MAX_POINT_COUNT } from '../../track/limits';

@@ -1,8 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
+import { useIsCompact } from '../../components/page/useIsCompact';
 import { palettes } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
-import { useIsCompact } from './useIsCompact';
 
 /** The card under the map. `children` scroll when they do not fit; `footer` is always in reach. */
 export function RecordPanel({ footer, children }) {

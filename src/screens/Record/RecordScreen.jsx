@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Screen } from '../../components/Screen';
+import { Screen } from '../../components/page/Screen';
 import { useCountdownS, useRecorderState } from '../../data/hooks/recorder';
 import { useSetting } from '../../data/hooks/settings';
-import { ActivePanel } from './ActivePanel';
-import { Countdown } from './Countdown';
-import { ReadyPanel } from './ReadyPanel';
-import { RecordMap } from './RecordMap';
+import { ActivePanel } from './active/ActivePanel';
+import { useLocationPermission } from './location/useLocationPermission';
+import { RecordMap } from './map/RecordMap';
+import { Countdown } from './ready/Countdown';
+import { ReadyPanel } from './ready/ReadyPanel';
 import { useFollowedRoute } from './useFollowedRoute';
-import { useLocationPermission } from './useLocationPermission';
 
 /** Returns the ID of a session that was saved while this screen was on top, or null. */
 function useSavedSessionId() {

@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useSheetAction } from '../../components/sheet/useSheetAction';
+import { Notice } from '../../components/state/Notice';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useAccount } from '../../data/accountContext';
@@ -14,7 +15,6 @@ import { useUnitFormat } from '../../format/useUnitFormat';
 import { isSessionEmpty } from '../../recording/recorderState';
 import { ToneContext } from '../../theme/tone';
 import { RecordedTotals } from './RecordedTotals';
-import { useSheetAction } from './useSheetAction';
 
 function RecoverySheets({ state }) {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { showErrorToast, showToast } from '../../components/toast';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { useRouteActions } from '../../data/hooks/routes';
 import { useRouteNavigation } from '../Routes/useRouteNavigation';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { ExpandingList } from '../../components/ExpandingList';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { useLeaderboard } from '../../data/hooks/routes';
 import { spacing } from '../../theme/metrics';

@@ -5,8 +5,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../../components/ActionSheet';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { ActionSheet } from '../../components/sheet/ActionSheet';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useRouteActions } from '../../data/hooks/routes';
 import { RenameSheet } from './RenameSheet';
 

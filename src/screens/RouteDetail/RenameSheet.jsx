@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useSubmit } from '../../components/form/useSubmit';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
+import { ErrorNotice } from '../../components/state/Notice';
 import { useRouteActions } from '../../data/hooks/routes';
 import { RouteNameField } from '../Routes/RouteNameField';
 

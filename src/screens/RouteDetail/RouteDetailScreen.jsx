@@ -1,13 +1,13 @@
 import RouteOff from 'lucide-react-native/icons/route-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
 import { SessionSkeleton } from '../../components/session/SessionSkeleton';
-import { useRetainedValue } from '../../components/useRetainedValue';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
+import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { useRoute } from '../../data/hooks/routes';
 import { RouteContent } from './RouteContent';
 

@@ -1,7 +1,7 @@
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/state/Notice';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatNumber } from '../../format/numbers';

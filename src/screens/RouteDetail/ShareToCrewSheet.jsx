@@ -5,16 +5,16 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ErrorNotice } from '../../components/Notice';
-import { QueryView } from '../../components/QueryView';
-import { Sheet } from '../../components/Sheet';
-import { Skeleton } from '../../components/Skeleton';
+import { CrewEmblem } from '../../components/CrewEmblem';
+import { Sheet } from '../../components/sheet/Sheet';
+import { EmptyState } from '../../components/state/EmptyState';
+import { ErrorNotice } from '../../components/state/Notice';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useOwnCrews } from '../../data/hooks/crews';
 import { useRouteActions } from '../../data/hooks/routes';
 import { joinDetails } from '../../format/text';
-import { CrewEmblem } from '../Crews/CrewEmblem';
 
 function CrewToggle({ route, crew }) {
   const { t } = useTranslation();

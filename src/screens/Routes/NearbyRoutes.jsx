@@ -1,9 +1,9 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { LocationNotice, LocationPrompt } from '../../components/LocationPrompt';
 import { SectionHeader } from '../../components/SectionHeader';
+import { EmptyState } from '../../components/state/EmptyState';
+import { LocationNotice, LocationPrompt } from '../../components/state/LocationPrompt';
 import { useNearbyRoutes } from '../../data/hooks/routes';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';

@@ -3,8 +3,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PickerField } from '../../components/form/PickerField';
 import { useRoute } from '../../data/hooks/routes';
+import { getRouteName } from '../../format/routes';
 import { RoutePickerSheet } from './RoutePickerSheet';
-import { getRouteName } from './routeText';
 
 /**
  * A form control whose `value` is a route's ID or null. `onSelect` also receives a chosen route

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { ExpandingList } from '../../components/ExpandingList';
-import { Skeleton } from '../../components/Skeleton';
+import { Skeleton } from '../../components/state/Skeleton';
 import { spacing } from '../../theme/metrics';
 import { RouteRow } from './RouteRow';
 import { useRouteNavigation } from './useRouteNavigation';

@@ -1,9 +1,9 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/toast';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { showToast } from '../../components/state/toast';
 import { useRouteActions } from '../../data/hooks/routes';
 import { formatDuration, formatOrdinal } from '../../format/numbers';
 import { joinDetails } from '../../format/text';

@@ -2,9 +2,9 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { TrackThumbnail } from '../../components/map/TrackThumbnail';
+import { formatRouteSize } from '../../format/routes';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { formatRouteSize } from './routeText';
 
 /** A `ListRow` with a route's outline and size. `note` is an optional second line. */
 export function RouteRow({ route, note, ...rowProps }) {

@@ -1,7 +1,7 @@
 import { Headline } from '../../components/Headline';
-import { QueryView } from '../../components/QueryView';
-import { ScrollContent } from '../../components/ScrollContent';
-import { Skeleton } from '../../components/Skeleton';
+import { ScrollContent } from '../../components/page/ScrollContent';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useCurrentLocation } from '../../data/hooks/location';
 import { useRouteActions, useSavedRoutes } from '../../data/hooks/routes';
 import { radii, spacing } from '../../theme/metrics';

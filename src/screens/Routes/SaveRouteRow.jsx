@@ -7,14 +7,14 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { useSubmit } from '../../components/form/useSubmit';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { showErrorToast, showToast } from '../../components/toast';
+import { Sheet } from '../../components/sheet/Sheet';
+import { useSheetAction } from '../../components/sheet/useSheetAction';
+import { ErrorNotice } from '../../components/state/Notice';
+import { showErrorToast, showToast } from '../../components/state/toast';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useRouteActions } from '../../data/hooks/routes';
 import { getSessionTitle } from '../../format/sessions';
 import { useZonePrompt } from '../PrivacyZone/useZonePrompt';
-import { useSheetAction } from '../Record/useSheetAction';
 import { RouteNameField } from './RouteNameField';
 import { useRouteNavigation } from './useRouteNavigation';
 

@@ -8,12 +8,12 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDuration } from '../../format/numbers';
+import { formatOwnTime, formatRouteSize } from '../../format/routes';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
 import { ToneContext } from '../../theme/tone';
-import { formatOwnTime, formatRouteSize } from './routeText';
 import { StartRouteButton } from './StartRouteButton';
 import { useRouteNavigation } from './useRouteNavigation';
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
+import { Notice } from '../../components/state/Notice';
 import { useSessionRoutes } from '../../data/hooks/routes';
 import { RouteMatchRow } from './RouteMatchRow';
 import { SaveRouteRow } from './SaveRouteRow';

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { showToast } from '../../components/toast';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { showToast } from '../../components/state/toast';
 import { usePrivacyActions } from '../../data/hooks/privacy';
 
 /**

@@ -11,11 +11,11 @@ import { Button } from '../../components/Button';
 import { FormField } from '../../components/form/FormField';
 import { useSubmit } from '../../components/form/useSubmit';
 import { ListRow } from '../../components/ListRow';
-import { ErrorNotice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
+import { ErrorNotice } from '../../components/state/Notice';
+import { showToast } from '../../components/state/toast';
+import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { TextButton } from '../../components/TextButton';
-import { showToast } from '../../components/toast';
-import { useRetainedValue } from '../../components/useRetainedValue';
 import { getTextRules } from '../../data/api/fieldRules';
 import { usePrivacyActions } from '../../data/hooks/privacy';
 

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
-import { showToast } from '../../components/toast';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { showToast } from '../../components/state/toast';
 import { useSessionActions } from '../../data/hooks/sessions';
 
 export function DiscardRow({ session, onDiscardStart }) {

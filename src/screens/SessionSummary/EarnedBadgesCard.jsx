@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
+import { BadgeMedal } from '../../components/BadgeMedal';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useBadges } from '../../data/hooks/badges';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { BadgeMedal } from '../Achievements/BadgeMedal';
 import { BadgeSheet } from '../Achievements/BadgeSheet';
 import { isCelebrated } from './isCelebrated';
 

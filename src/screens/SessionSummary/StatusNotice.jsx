@@ -1,7 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/Notice';
-import { showErrorToast } from '../../components/toast';
+import { Notice } from '../../components/state/Notice';
+import { showErrorToast } from '../../components/state/toast';
 import { useSessionActions } from '../../data/hooks/sessions';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 

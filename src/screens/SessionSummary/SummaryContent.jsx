@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { HeroScrollContent } from '../../components/HeroScrollContent';
-import { Screen } from '../../components/Screen';
+import { HeroScrollContent } from '../../components/page/HeroScrollContent';
+import { Screen } from '../../components/page/Screen';
 import { SegmentsBar } from '../../components/session/SegmentsBar';
 import { SessionHero } from '../../components/session/SessionHero';
 import { SessionOverview } from '../../components/session/SessionOverview';

@@ -1,19 +1,19 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ValueSlider } from '../../components/form/ValueSlider';
 import { ListRow } from '../../components/ListRow';
 import { SessionMapInset } from '../../components/session/SessionMapInset';
 import { SessionStats } from '../../components/session/SessionStats';
+import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { useSessionActions } from '../../data/hooks/sessions';
 import { formatDuration } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { mapColors } from '../../theme/colors';
+import { findDriveStartIndex } from '../../track/findDriveStartIndex';
 import { getAveragePaceSPerKm } from '../../track/pace';
 import { decodePolyline } from '../../track/polyline';
 import { trimTrack } from '../../track/trim';
-import { findDriveStartIndex } from './findDriveStartIndex';
 
 function TrimPreview({ session, trimmedTrack }) {
   const untrimmedLines = useMemo(

@@ -1,8 +1,8 @@
 import Shield from 'lucide-react-native/icons/shield';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { Skeleton } from '../../components/Skeleton';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
+import { Skeleton } from '../../components/state/Skeleton';
 import { useSharedSession } from '../../data/hooks/privacy';
 import { useMe } from '../../data/hooks/profile';
 import { radii } from '../../theme/metrics';

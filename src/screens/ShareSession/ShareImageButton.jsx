@@ -2,7 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../components/IconButton';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/sheet/Sheet';
 import { useZonePrompt } from '../PrivacyZone/useZonePrompt';
 import { PosterLoader } from './PosterLoader';
 

@@ -1,6 +1,6 @@
 import Shield from 'lucide-react-native/icons/shield';
 import { StyleSheet, View } from 'react-native';
-import { useContentInsets } from '../../components/Screen';
+import { useContentInsets } from '../../components/page/Screen';
 import { mapColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 

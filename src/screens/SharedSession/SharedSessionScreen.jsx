@@ -1,11 +1,11 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryView } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
-import { ScreenHeader } from '../../components/ScreenHeader';
-import { ScrollContent } from '../../components/ScrollContent';
+import { Screen } from '../../components/page/Screen';
+import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { ScrollContent } from '../../components/page/ScrollContent';
 import { SessionSkeleton } from '../../components/session/SessionSkeleton';
+import { EmptyState } from '../../components/state/EmptyState';
+import { QueryView } from '../../components/state/QueryView';
 import { useSharedSession } from '../../data/hooks/privacy';
 import { useSafetyMenu } from '../Safety/useSafetyMenu';
 import { SharedSessionContent } from './SharedSessionContent';

@@ -1,4 +1,4 @@
-import { PaneScreen } from '../../components/PaneScreen';
+import { PaneScreen } from '../../components/page/PaneScreen';
 import { GoalsPane } from '../Goals/GoalsPane';
 import { HistoryPane } from '../History/HistoryPane';
 import { PlannerPane } from '../Planner/PlannerPane';

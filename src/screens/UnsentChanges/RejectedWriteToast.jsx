@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { showToast } from '../../components/toast';
+import { showToast } from '../../components/state/toast';
 import { useAccount } from '../../data/accountContext';
 import { getWriteTitle } from './getWriteTitle';
 

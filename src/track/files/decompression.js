@@ -10,7 +10,7 @@ export function hasSignature(bytes, signature, offset = 0) {
 }
 
 /** Collects the chunks of one file, and releases them once they exceed the size limit. */
-export function createBoundedBuffer() {
+function createBoundedBuffer() {
   let chunks = [];
   let sizeBytes = 0;
   const isOverLimit = () => sizeBytes > MAX_FILE_SIZE_BYTES;

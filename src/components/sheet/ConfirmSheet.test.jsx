@@ -1,0 +1,31 @@
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { renderComponent } from '../../../dev/testing/renderComponent';
+import { ConfirmSheet } from './ConfirmSheet';
+
+async function confirmWith(onConfirm) {
+  const onClose = jest.fn();
+  renderComponent(
+    <ConfirmSheet
+      isOpen
+      title="Leave?"
+      confirmTitle="Leave"
+      onConfirm={onConfirm}
+      onClose={onClose}
+    />,
+  );
+  await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+  return { onClose };
+}
+
+test('closes once the action succeeds', async () => {
+  const { onClose } = await confirmWith(async () => {});
+
+  await waitFor(() => expect(onClose).toHaveBeenCalledTimes(1));
+});
+
+test('stays open with the reason when the action fails', async () => {
+  const { onClose } = await confirmWith(() => Promise.reject({ code: 'network_unavailable' }));
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/needs a connection/);
+  expect(onClose).not.toHaveBeenCalled();
+});
