@@ -1,21 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { pressButton, pressProfileItem } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForResetCode } from './support/mail';
 import { createUser, logIn } from './support/users';
 
 const NEW_PASSWORD = 'a new password';
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
 function fillField(page, name, text) {
   return page.getByRole('textbox', { name }).fill(text);
-}
-
-async function openProfileRow(page, name) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, name);
 }
 
 async function resetPassword(page, email) {
@@ -27,7 +19,7 @@ async function resetPassword(page, email) {
 }
 
 async function confirmDeletion(page) {
-  await openProfileRow(page, 'Delete account');
+  await pressProfileItem({ page }, 'Delete account');
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');
 }
@@ -50,7 +42,7 @@ test('a new user continues with Apple, keeps their name and sets a password', as
 
   await pressButton(page, 'Continue with Apple');
   await pressButton(page, 'Continue');
-  await openProfileRow(page, 'Set a password');
+  await pressProfileItem({ page }, 'Set a password');
   await fillField(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save password');
 
@@ -87,7 +79,7 @@ test('a mailed code resets the password and signs another phone out', async ({ o
 test('a signed-in user who forgot the current password resets it', async ({ openApp }) => {
   const user = await createUser();
   const { page } = await openApp({ user });
-  await openProfileRow(page, 'Change password');
+  await pressProfileItem({ page }, 'Change password');
   await fillField(page, 'Current password', 'not my password');
   await fillField(page, 'New password', NEW_PASSWORD);
   await pressButton(page, 'Save password');

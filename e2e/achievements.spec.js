@@ -1,6 +1,6 @@
+import { getButton, pressProfileItem } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { pressProfileItem } from './support/premium';
-import { finishRecording, getButton, openRecord, startRecording } from './support/recording';
+import { finishRecording, openRecord, startRecording } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 

@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createUser, logIn } from './support/users';
 
 async function submitCredentials(page, { email, password }, buttonName) {
   await page.getByRole('textbox', { name: 'Email' }).fill(email);
   await page.getByRole('textbox', { name: 'Password' }).fill(password);
-  await page.getByRole('button', { name: buttonName, exact: true }).click();
+  await getButton(page, buttonName).click();
 }
 
 test('a new user signs up and sets a name, units and a photo', async ({ openApp }) => {

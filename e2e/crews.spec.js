@@ -1,12 +1,6 @@
-import {
-  chooseCrewAction,
-  createCrew,
-  openCrew,
-  openCrewsPane,
-  pressInSheet,
-} from './support/crews';
+import { getButton, pressInSheet } from './support/controls';
+import { chooseCrewAction, createCrew, openCrew, openCrewsPane } from './support/crews';
 import { expect, test } from './support/fixtures';
-import { getButton } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 

@@ -1,4 +1,5 @@
 import { sampleDemoRoute } from '../dev/data/demoRoutes';
+import { getButton } from './support/controls';
 import { createCrewmates, createPost, sendComment } from './support/feed';
 import { expect, test } from './support/fixtures';
 import { uploadSession } from './support/sessions';
@@ -6,10 +7,6 @@ import { uploadSession } from './support/sessions';
 const HOUR_MS = 3_600_000;
 const [{ lat, lng }] = sampleDemoRoute({ distanceM: 100 });
 const HOME_ZONE = { lat, lng, radiusM: 400 };
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** The query cache is written to storage at most once a second. */
 function waitUntilStored(page, text) {
@@ -110,7 +107,7 @@ test('the last 50 posts can be read offline without having scrolled to them', as
   }).toPass();
 });
 
-test("the owner deletes another user's comment, and then removes the post", async ({ openApp }) => {
+test("the owner deletes another user's comment", async ({ openApp }) => {
   const { owner, viewer } = await createCrewmates();
   const post = await createPost(owner, { distanceM: 3000 });
   await viewer.api.post(`/posts/${post.id}/comments`, { text: 'Too slow' });
@@ -122,6 +119,13 @@ test("the owner deletes another user's comment, and then removes the post", asyn
   }
   await expect(page.getByText('No comments yet')).toBeVisible();
   await expect.poll(() => viewer.api.get(`/posts/${post.id}`)).toMatchObject({ commentCount: 0 });
+});
+
+test('the owner removes a post from the feed', async ({ openApp }) => {
+  const { owner, viewer } = await createCrewmates();
+  const post = await createPost(owner, { distanceM: 3000 });
+  const { page, openLink } = await openApp({ user: owner });
+  await openLink(`paceflock://posts/${post.id}`);
 
   for (const name of ['Post options', 'Remove from feed', 'Remove post']) {
     await getButton(page, name).click();
@@ -142,7 +146,7 @@ test("blocking from a post's menu removes that user's posts", async ({ openApp }
   await expect(page.getByText('Join a crew or record a session')).toBeVisible();
 });
 
-test('a card opens the read-only summary, and a name opens the athlete', async ({ openApp }) => {
+test('a card opens the read-only summary', async ({ openApp }) => {
   const { owner, viewer } = await createCrewmates();
   await createPost(owner, { distanceM: 3000, title: 'Easy bridges' });
   const { page } = await openApp({ user: viewer });
@@ -150,7 +154,12 @@ test('a card opens the read-only summary, and a name opens the athlete', async (
   await page.getByRole('button', { name: 'Easy bridges' }).click();
   await expect(page.getByText('Splits')).toBeVisible();
   await expect(getButton(page, 'Edit title')).toBeHidden();
-  await getButton(page, 'Back').click();
+});
+
+test("a card's name opens the athlete", async ({ openApp }) => {
+  const { owner, viewer } = await createCrewmates();
+  await createPost(owner, { distanceM: 3000 });
+  const { page } = await openApp({ user: viewer });
 
   await page.getByRole('button', { name: 'Amara Okafor' }).click();
   await expect(page.getByRole('heading', { name: 'Amara Okafor' })).toBeVisible();

@@ -1,11 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  finishRecording,
-  getButton,
-  openRecord,
-  recordSession,
-  startRecording,
-} from './support/recording';
+import { finishRecording, openRecord, recordSession, startRecording } from './support/recording';
 import { uploadSession } from './support/sessions';
 import {
   expectDistancePercent,

@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getSessionRows, openHistory, UPLOAD_REJECTION } from './support/history';
-import { getButton, recordSession } from './support/recording';
+import { recordSession } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 

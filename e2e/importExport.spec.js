@@ -1,5 +1,6 @@
 import { gzipSync } from 'fflate';
 import { removeTimes, writeFit, writeGpx, writeTcx } from '../dev/testing/trackFiles';
+import { getButton } from './support/controls';
 import {
   createPickedFile,
   createRouteFixes,
@@ -10,7 +11,6 @@ import {
 } from './support/files';
 import { expect, test } from './support/fixtures';
 import { getSessionRows } from './support/history';
-import { getButton } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 

@@ -1,5 +1,6 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { getButton, openRecord } from './support/recording';
+import { openRecord } from './support/recording';
 import { createUser } from './support/users';
 
 async function openRecordWithPermission(openApp, permission) {

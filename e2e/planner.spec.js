@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { attendEvent, createEvent } from './support/events';
 import { expect, test } from './support/fixtures';
-import { finishRecording, getButton, openRecord, startRecording } from './support/recording';
+import { finishRecording, openRecord, startRecording } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createPlan, MONDAY, openTrainingPane, setClockToWednesday } from './support/training';
 import { createUser } from './support/users';

@@ -1,6 +1,6 @@
+import { getButton, pressProfileItem } from './support/controls';
 import { expect, test } from './support/fixtures';
-import { createReceipt, pressProfileItem, subscribeUser } from './support/premium';
-import { getButton } from './support/recording';
+import { createReceipt, subscribeUser } from './support/premium';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 
@@ -31,7 +31,7 @@ test('buying from the Analysis preview opens the user’s own analysis', async (
   expect(await user.api.get('/subscription')).toMatchObject({ productId: 'premium_monthly' });
 });
 
-test('a cancelled purchase leaves the user free', async ({ openApp }) => {
+test('a canceled purchase leaves the user free', async ({ openApp }) => {
   const { page, user } = await openPaywall(openApp, 'cancel');
 
   await getButton(page, 'Go Premium').click();

@@ -1,6 +1,7 @@
+import { getButton } from './support/controls';
 import { createCrew, openCrew } from './support/crews';
 import { expect, test } from './support/fixtures';
-import { finishRecording, getButton, openRecord, startRecording } from './support/recording';
+import { finishRecording, openRecord, startRecording } from './support/recording';
 import { createUser } from './support/users';
 
 const MAX_DELIVERY_MS = 10_000;

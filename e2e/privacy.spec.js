@@ -1,11 +1,7 @@
+import { pressLastButton, pressProfileItem } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  getHomeZone,
-  openProfileSetting,
-  openSessionLink,
-  pressButton,
-  startFirstShare,
-} from './support/privacy';
+import { openSummary } from './support/history';
+import { getHomeZone, startFirstShare } from './support/privacy';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 
@@ -24,14 +20,14 @@ test('a zone set after sharing rounds what another user sees', async ({ openApp 
   const { owner, session } = await publishRun();
   const { page } = await openApp({ user: owner });
 
-  await openProfileSetting(page, 'Privacy zone');
-  await pressButton(page, 'Use my location');
-  await pressButton(page, 'Increase Radius');
-  await pressButton(page, 'Save privacy zone');
+  await pressProfileItem({ page }, 'Privacy zone');
+  await pressLastButton(page, 'Use my location');
+  await pressLastButton(page, 'Increase Radius');
+  await pressLastButton(page, 'Save privacy zone');
 
   await expect(page.getByRole('button', { name: 'Privacy zone 450 m' })).toBeVisible();
   const viewer = await openApp({ user: await createUser() });
-  await openSessionLink(viewer, session);
+  await openSummary(viewer, session);
   await expect(viewer.page.getByText('Part of this session is hidden')).toBeVisible();
   await expect(getStat(viewer.page, 'Distance, km: 6.0')).toBeVisible();
   await expect(getStat(viewer.page, 'Time: 30:00')).toBeVisible();
@@ -40,29 +36,29 @@ test('a zone set after sharing rounds what another user sees', async ({ openApp 
 test('the first share offers a zone and continues once it is saved', async ({ openApp }) => {
   const page = await startFirstShare(openApp, RUN);
 
-  await pressButton(page, 'Set a privacy zone');
-  await pressButton(page, 'Use my location');
-  await pressButton(page, 'Save privacy zone');
+  await pressLastButton(page, 'Set a privacy zone');
+  await pressLastButton(page, 'Use my location');
+  await pressLastButton(page, 'Save privacy zone');
 
   await expect(page.getByRole('radio', { name: 'Public' })).toBeChecked();
-  await pressButton(page, 'See what others see');
+  await pressLastButton(page, 'See what others see');
   await expect(getStat(page, 'Distance, km: 6.0')).toBeVisible();
 });
 
 test('backing out of the offered zone shares nothing', async ({ openApp }) => {
   const page = await startFirstShare(openApp, RUN);
-  await pressButton(page, 'Set a privacy zone');
+  await pressLastButton(page, 'Set a privacy zone');
   await expect(page.getByText('Tap your home')).toBeVisible();
 
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Back');
 
-  await pressButton(page, 'See what others see');
+  await pressLastButton(page, 'See what others see');
   await expect(page.getByText('This session is private.')).toBeVisible();
 });
 
 test('a declined zone is not offered again', async ({ openApp }) => {
   const page = await startFirstShare(openApp, RUN);
-  await pressButton(page, 'Share without a zone');
+  await pressLastButton(page, 'Share without a zone');
   await expect(page.getByRole('radio', { name: 'Public' })).toBeChecked();
   await page.getByRole('radio', { name: 'Private' }).click();
   await expect(page.getByRole('radio', { name: 'Private' })).toBeChecked();
@@ -76,12 +72,12 @@ test('with location denied, a tap on the map places the zone', async ({ openApp 
   const { owner } = await publishRun();
   const { page, fakes } = await openApp({ user: owner });
   await fakes.location.setPermission({ foreground: 'denied', background: 'denied' });
-  await openProfileSetting(page, 'Privacy zone');
+  await pressProfileItem({ page }, 'Privacy zone');
 
-  await pressButton(page, 'Use my location');
+  await pressLastButton(page, 'Use my location');
   await expect(page.getByText('Location is off. Tap the map instead.')).toBeVisible();
   await page.getByTestId('map-view').last().click();
-  await pressButton(page, 'Save privacy zone');
+  await pressLastButton(page, 'Save privacy zone');
 
   await expect(page.getByText('Privacy zone saved')).toBeVisible();
   const { privacyZone } = await owner.api.get('/me');
@@ -90,22 +86,22 @@ test('with location denied, a tap on the map places the zone', async ({ openApp 
 
 test('offline, saving a zone says that it needs a connection', async ({ openApp }) => {
   const { page, fakes } = await openApp({ user: await createUser() });
-  await openProfileSetting(page, 'Privacy zone');
-  await pressButton(page, 'Use my location');
+  await pressProfileItem({ page }, 'Privacy zone');
+  await pressLastButton(page, 'Use my location');
   await fakes.network.setOnline(false);
 
-  await pressButton(page, 'Save privacy zone');
+  await pressLastButton(page, 'Save privacy zone');
 
   await expect(page.getByText('This needs a connection')).toBeVisible();
 });
 
 test('a zone is removed after a confirmation', async ({ openApp }) => {
   const { page } = await openApp({ user: await createUser({ privacyZone: getHomeZone() }) });
-  await openProfileSetting(page, 'Privacy zone');
+  await pressProfileItem({ page }, 'Privacy zone');
 
-  await pressButton(page, 'Remove privacy zone');
-  await pressButton(page, 'Remove zone');
-  await pressButton(page, 'Back');
+  await pressLastButton(page, 'Remove privacy zone');
+  await pressLastButton(page, 'Remove zone');
+  await pressLastButton(page, 'Back');
 
   await expect(page.getByRole('button', { name: 'Privacy zone Not set' })).toBeVisible();
 });
@@ -113,12 +109,12 @@ test('a zone is removed after a confirmation', async ({ openApp }) => {
 test('a session that was made private disappears from another phone', async ({ openApp }) => {
   const { owner, session } = await publishRun();
   const viewer = await openApp({ user: await createUser() });
-  await openSessionLink(viewer, session);
-  await pressButton(viewer.page, 'Ana Ruiz');
+  await openSummary(viewer, session);
+  await pressLastButton(viewer.page, 'Ana Ruiz');
   await expect(getStat(viewer.page, 'Sessions: 1')).toBeVisible();
 
   await owner.api.patch(`/sessions/${session.id}`, { visibility: 'private' });
-  await pressButton(viewer.page, RUN.title);
+  await pressLastButton(viewer.page, RUN.title);
 
   await expect(viewer.page.getByRole('heading', { name: 'isn’t available' })).toBeVisible();
 });
@@ -127,17 +123,17 @@ test('an athlete is blocked from their session and unblocked from Profile', asyn
   const { session } = await publishRun();
   const device = await openApp({ user: await createUser() });
   const { page } = device;
-  await openSessionLink(device, session);
+  await openSummary(device, session);
 
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Block Ana Ruiz');
-  await pressButton(page, /^Block$/);
-  await openProfileSetting(page, 'Blocked users');
-  await pressButton(page, 'Unblock Ana Ruiz');
-  await pressButton(page, /^Unblock$/);
+  await pressLastButton(page, 'More options');
+  await pressLastButton(page, 'Block Ana Ruiz');
+  await pressLastButton(page, /^Block$/);
+  await pressProfileItem({ page }, 'Blocked users');
+  await pressLastButton(page, 'Unblock Ana Ruiz');
+  await pressLastButton(page, /^Unblock$/);
 
   await expect(page.getByText('You haven’t blocked anyone')).toBeVisible();
-  await openSessionLink(device, session);
+  await openSummary(device, session);
   await expect(page.getByRole('heading', { name: RUN.title })).toBeVisible();
 });
 
@@ -145,18 +141,18 @@ test('a report keeps its text through a failure and is then sent', async ({ open
   const { owner, session } = await publishRun();
   const device = await openApp({ user: await createUser() });
   const { page } = device;
-  await openSessionLink(device, session);
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Report profile');
-  await pressButton(page, 'Spam or scam');
+  await openSummary(device, session);
+  await pressLastButton(page, 'More options');
+  await pressLastButton(page, 'Report profile');
+  await pressLastButton(page, 'Spam or scam');
   await page.getByRole('textbox', { name: 'Anything to add?' }).fill('Sells shoes');
   const restoreEndpoint = await device.failEndpoint('POST /reports');
-  await pressButton(page, 'Send report');
+  await pressLastButton(page, 'Send report');
   await expect(page.getByText('Something went wrong on our side')).toBeVisible();
   await restoreEndpoint();
 
   const request = page.waitForRequest('**/reports');
-  await pressButton(page, 'Send report');
+  await pressLastButton(page, 'Send report');
 
   await expect(page.getByText('We’ll review your report')).toBeVisible();
   expect((await request).postDataJSON()).toEqual({

@@ -1,3 +1,4 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { createUser } from './support/users';
 
@@ -60,7 +61,7 @@ test('signing out warns about an unsent session and keeps it', async ({ openApp 
   await page.getByRole('textbox', { name: 'Email' }).fill(user.email);
   await page.getByRole('textbox', { name: 'Password' }).fill(user.password);
   await fakes.network.setOnline(true);
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
 
   await expect.poll(async () => (await user.api.get('/sessions')).items).toHaveLength(1);
 });

@@ -1,11 +1,7 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
-import {
-  finishRecording,
-  getButton,
-  openRecord,
-  readStat,
-  startRecording,
-} from './support/recording';
+import { finishRecording, openRecord, readStat, startRecording } from './support/recording';
+import { listSessions } from './support/sessions';
 import { createUser } from './support/users';
 
 async function startRun(openApp, profile) {
@@ -14,10 +10,6 @@ async function startRun(openApp, profile) {
   await openRecord(device);
   await startRecording(device);
   return { ...device, user };
-}
-
-async function listSessions(user) {
-  return (await user.api.get('/sessions')).items;
 }
 
 test('walking 1.2 mi shows one completed split, the distance within 3%, and a pace', async ({

@@ -1,9 +1,10 @@
 import { getDemoRoute } from '../dev/data/demoRoutes';
-import { createCrew, pressInSheet } from './support/crews';
+import { getButton, pressInSheet } from './support/controls';
+import { createCrew } from './support/crews';
 import { createEvent } from './support/events';
 import { expect, test } from './support/fixtures';
 import { openSummary } from './support/history';
-import { finishRecording, getButton, openRecord, startRecording } from './support/recording';
+import { finishRecording, openRecord, startRecording } from './support/recording';
 import {
   createRoute,
   leaveDefaultRoute,

@@ -1,13 +1,8 @@
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { getSessionRows, openHistory, openPersonalBests, openSummary } from './support/history';
-import {
-  finishRecording,
-  getButton,
-  openRecord,
-  readStat,
-  startRecording,
-} from './support/recording';
-import { uploadSession } from './support/sessions';
+import { finishRecording, openRecord, readStat, startRecording } from './support/recording';
+import { listSessions, uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 
 const EARLIER_5K = { distanceM: 5000, durationS: 1500, startedAt: new Date(2025, 2, 10) };
@@ -30,10 +25,6 @@ async function discardSession(page) {
   await getButton(page, 'Discard session').click();
   await getButton(page, 'Discard').click();
   await expect(page.getByText('Session discarded')).toBeVisible();
-}
-
-async function listSessions(user) {
-  return (await user.api.get('/sessions')).items;
 }
 
 test('acceptance 5: a 24:10 stretch replaces a 5K best of 25:00', async ({ openApp }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 import { createUser } from '../support/users';
 
@@ -21,7 +22,7 @@ test('platform sign-in', async ({ openApp, capture }) => {
   await page.keyboard.press('Escape');
   await fakes.identity.setUser({ email: `new-${email}`, displayName: 'Noor Haddad' });
   await googleButton.click();
-  await page.getByRole('button', { name: 'Continue', exact: true }).click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: 'Set a password' }).click();
   await capture('set-password');

@@ -1,8 +1,7 @@
+import { getButton, pressProfileItem } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openSummary } from '../support/history';
-import { pressProfileItem } from '../support/premium';
 import { captureQueryStates } from '../support/queryStates';
-import { getButton } from '../support/recording';
 import { uploadSession } from '../support/sessions';
 import { createUser, getDemoUser } from '../support/users';
 

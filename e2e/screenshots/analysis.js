@@ -1,5 +1,6 @@
+import { pressProfileItem } from '../support/controls';
 import { test } from '../support/fixtures';
-import { pressProfileItem, subscribeUser } from '../support/premium';
+import { subscribeUser } from '../support/premium';
 import { captureQueryStates } from '../support/queryStates';
 import { uploadSession } from '../support/sessions';
 import { createUser } from '../support/users';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getButton } from '../support/controls';
 import { test } from '../support/fixtures';
 
 test('sign in, sign up and first launch', async ({ openApp, capture }) => {
@@ -10,7 +11,7 @@ test('sign in, sign up and first launch', async ({ openApp, capture }) => {
 
   await email.fill('noor@paceflock.test');
   await password.fill('not my password');
-  await page.getByRole('button', { name: 'Sign in', exact: true }).click();
+  await getButton(page, 'Sign in').click();
   await page.getByRole('alert').waitFor();
   await capture('sign-in-refused');
 

@@ -1,6 +1,7 @@
+import { getButton } from '../support/controls';
 import { chooseCrewAction, createCrew, openCrew, openCrewsPane } from '../support/crews';
 import { expect, test } from '../support/fixtures';
-import { getButton, openRecord, startRecording } from '../support/recording';
+import { openRecord, startRecording } from '../support/recording';
 import { uploadSession } from '../support/sessions';
 import { createUser, getDemoUser } from '../support/users';
 

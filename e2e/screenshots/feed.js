@@ -1,5 +1,6 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { sampleDemoRoute } from '../../dev/data/demoRoutes';
+import { getButton } from '../support/controls';
 import { createCrewmates, createPost, sendComment } from '../support/feed';
 import { expect, test } from '../support/fixtures';
 import { uploadSession } from '../support/sessions';
@@ -83,7 +84,7 @@ test('long texts, hidden routes and offline', async ({ openApp, capture }) => {
   await page.getByText('Share with your crews?').waitFor();
   await capture('share-private');
   await page.getByRole('button', { name: 'Share with my crews' }).click();
-  await page.getByRole('button', { name: 'Back', exact: true }).click();
+  await getButton(page, 'Back').click();
   await capture('offline');
 
   await page.getByRole('button', { name: '0 comments' }).last().click();

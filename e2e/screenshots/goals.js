@@ -1,5 +1,6 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, recordSession } from '../support/recording';
+import { recordSession } from '../support/recording';
 import { uploadSession } from '../support/sessions';
 import {
   getCelebration,

@@ -1,6 +1,7 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { getSessionRows, openHistory } from '../support/history';
-import { getButton, recordSession } from '../support/recording';
+import { recordSession } from '../support/recording';
 import { createUser, getDemoUser } from '../support/users';
 
 test('list and filters', async ({ openApp, capture }) => {

@@ -1,4 +1,5 @@
 import { removeTimes, writeFit, writeGpx } from '../../dev/testing/trackFiles';
+import { getButton } from '../support/controls';
 import {
   createPickedFile,
   createRouteFixes,
@@ -8,7 +9,6 @@ import {
 } from '../support/files';
 import { expect, test } from '../support/fixtures';
 import { getSessionRows, openHistory } from '../support/history';
-import { getButton } from '../support/recording';
 import { createUser } from '../support/users';
 
 const ROUTE_NAMES = ['Heron Lake Loop', 'Two Bridges 5K', 'Riverside Out and Back'];

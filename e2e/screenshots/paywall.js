@@ -1,7 +1,6 @@
+import { getButton, pressProfileItem } from '../support/controls';
 import { test } from '../support/fixtures';
-import { pressProfileItem } from '../support/premium';
 import { captureQueryStates } from '../support/queryStates';
-import { getButton } from '../support/recording';
 import { createUser } from '../support/users';
 
 test('offline, offer, pending and active', async ({ openApp, capture }) => {

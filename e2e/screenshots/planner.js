@@ -1,5 +1,6 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, startRecording } from '../support/recording';
+import { startRecording } from '../support/recording';
 import { openTrainingPane } from '../support/training';
 import { createUser, getDemoUser } from '../support/users';
 

@@ -1,11 +1,7 @@
+import { pressLastButton, pressProfileItem } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import {
-  getHomeZone,
-  openProfileSetting,
-  openSessionLink,
-  pressButton,
-  startFirstShare,
-} from '../support/privacy';
+import { openSummary } from '../support/history';
+import { getHomeZone, startFirstShare } from '../support/privacy';
 import { uploadSession } from '../support/sessions';
 import { createUser } from '../support/users';
 
@@ -20,19 +16,19 @@ test('zone editor', async ({ openApp, capture }) => {
   const user = await createUser();
   await uploadSession(user, { distanceM: 10_500 });
   const { page, fakes } = await openApp({ user });
-  await openProfileSetting(page, 'Privacy zone');
+  await pressProfileItem({ page }, 'Privacy zone');
   await capture('zone-introduction');
 
   await fakes.location.setPermission({ foreground: 'denied' });
-  await pressButton(page, 'Use my location');
+  await pressLastButton(page, 'Use my location');
   await capture('zone-location-denied');
 
   await fakes.location.setPermission({ foreground: 'granted' });
-  await pressButton(page, 'Use my location');
+  await pressLastButton(page, 'Use my location');
   await capture('zone-placed');
 
   await fakes.network.setOnline(false);
-  await pressButton(page, 'Save privacy zone');
+  await pressLastButton(page, 'Save privacy zone');
   await capture('zone-offline');
 });
 
@@ -44,9 +40,9 @@ test('zone prompt', async ({ openApp, capture }) => {
 test('zone removal', async ({ openApp, capture }) => {
   const user = await createUser({ units: 'mi', privacyZone: getHomeZone(2000) });
   const { page } = await openApp({ user });
-  await openProfileSetting(page, 'Privacy zone');
+  await pressProfileItem({ page }, 'Privacy zone');
   await capture('zone-largest');
-  await pressButton(page, 'Remove privacy zone');
+  await pressLastButton(page, 'Remove privacy zone');
   await capture('zone-remove');
 });
 
@@ -78,7 +74,7 @@ test('shared session and athlete', async ({ openApp, capture }) => {
   const { page } = device;
 
   const releaseSession = await device.holdEndpoint('GET /sessions/*/shared');
-  await openSessionLink(device, session);
+  await openSummary(device, session);
   await capture('session-loading');
   await releaseSession();
   await waitForText(page, 'View profile');
@@ -87,12 +83,12 @@ test('shared session and athlete', async ({ openApp, capture }) => {
   await capture('session-scrolled');
 
   const restoreAthlete = await device.failEndpoint('GET /athletes/*');
-  await pressButton(page, 'Lena Kowalski');
+  await pressLastButton(page, 'Lena Kowalski');
   await capture('athlete-loading', { settleTimeoutMs: 300 });
   await waitForText(page, 'Couldn’t load this');
   await capture('athlete-error');
   await restoreAthlete();
-  await pressButton(page, 'Retry');
+  await pressLastButton(page, 'Retry');
   await waitForText(page, 'Summit circuit');
   await capture('athlete');
 });
@@ -103,35 +99,35 @@ test('report and block', async ({ openApp, capture }) => {
   const viewer = await createUser({ units: 'mi' });
   const device = await openApp({ user: viewer });
   const { page } = device;
-  await openProfileSetting(page, 'Blocked users');
+  await pressProfileItem({ page }, 'Blocked users');
   await waitForText(page, 'You haven’t blocked anyone');
   await capture('blocked-empty');
   await viewer.api.put(`/blocks/${(await createUser({ displayName: 'Rob Vance' })).id}`);
 
-  await openSessionLink(device, session);
+  await openSummary(device, session);
   await waitForText(page, 'View profile');
   await capture('session-hidden');
   await owner.api.delete(`/sessions/${session.id}`);
-  await pressButton(page, 'View profile');
+  await pressLastButton(page, 'View profile');
   await waitForText(page, 'Nothing shared yet');
   await capture('athlete-empty');
 
-  await pressButton(page, 'More options');
+  await pressLastButton(page, 'More options');
   await capture('menu');
-  await pressButton(page, 'Report profile');
+  await pressLastButton(page, 'Report profile');
   await waitForText(page, 'Spam or scam');
   await capture('report-reasons');
-  await pressButton(page, 'Harassment or hate');
+  await pressLastButton(page, 'Harassment or hate');
   await capture('report-details');
   await page.keyboard.press('Escape');
 
-  await pressButton(page, 'More options');
-  await pressButton(page, `Block ${LONG_NAME}`);
+  await pressLastButton(page, 'More options');
+  await pressLastButton(page, `Block ${LONG_NAME}`);
   await waitForText(page, 'They won’t be told');
   await capture('block');
-  await pressButton(page, /^Block$/);
+  await pressLastButton(page, /^Block$/);
   await waitForText(page, 'This session isn’t available');
   await capture('session-unavailable');
-  await pressButton(page, 'Done');
+  await pressLastButton(page, 'Done');
   await capture('blocked');
 });

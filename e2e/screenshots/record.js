@@ -1,5 +1,6 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
-import { getButton, openRecord, startRecording } from '../support/recording';
+import { openRecord, startRecording } from '../support/recording';
 import { createUser, getDemoUser } from '../support/users';
 
 test('before the start', async ({ openApp, capture }) => {

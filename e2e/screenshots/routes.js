@@ -1,9 +1,10 @@
 import { sampleDemoRoute } from '../../dev/data/demoRoutes';
+import { getButton } from '../support/controls';
 import { openCrew } from '../support/crews';
 import { createEvent } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { openSummary } from '../support/history';
-import { getButton, openRecord, startRecording } from '../support/recording';
+import { openRecord, startRecording } from '../support/recording';
 import {
   createRoute,
   leaveDefaultRoute,

@@ -1,6 +1,7 @@
+import { getButton } from '../support/controls';
 import { expect, test } from '../support/fixtures';
 import { openSummary, UPLOAD_REJECTION } from '../support/history';
-import { finishRecording, getButton, openRecord, startRecording } from '../support/recording';
+import { finishRecording, openRecord, startRecording } from '../support/recording';
 import { uploadSession } from '../support/sessions';
 import { createUser, getDemoUser } from '../support/users';
 

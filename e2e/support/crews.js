@@ -1,3 +1,5 @@
+import { pressInSheet } from './controls';
+
 /** Creates a private crew that `owner` owns and `members` have joined. */
 export async function createCrew(owner, members = [], fields = {}) {
   const crew = await owner.api.post('/crews', { name: 'Hill Chasers', ...fields });
@@ -13,12 +15,6 @@ export async function openCrewsPane({ page }) {
 
 export async function openCrew({ openLink }, crew) {
   await openLink(`paceflock://crews/${crew.id}`);
-}
-
-/** Presses `name` in the sheet with `title`. */
-export async function pressInSheet(page, title, name) {
-  const sheet = page.getByRole('dialog', { name: title, exact: true });
-  await sheet.getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseCrewAction(page, crew, name) {

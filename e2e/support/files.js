@@ -1,8 +1,8 @@
 import { sampleDemoRoute } from '../../dev/data/demoRoutes';
 import { readFakeFile } from '../../dev/fakes/files';
 import { addNoise } from '../../dev/testing/syntheticTrack';
+import { getButton } from './controls';
 import { expect } from './fixtures';
-import { getButton } from './recording';
 
 /** Noisy fixes from `startedAt`, an ISO 8601 time. `effort` takes the options of `sampleDemoRoute`. */
 export function createRouteFixes(startedAt, effort) {

@@ -1,4 +1,5 @@
 import { sampleDemoRoute } from '../../dev/data/demoRoutes';
+import { openSummary } from './history';
 import { uploadSession } from './sessions';
 import { createUser } from './users';
 
@@ -8,25 +9,12 @@ export function getHomeZone(radiusM = 400) {
   return { lat, lng, radiusM };
 }
 
-export function pressButton(page, name) {
-  return page.getByRole('button', { name }).last().click();
-}
-
-export async function openProfileSetting(page, name) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await pressButton(page, name);
-}
-
-export function openSessionLink(device, session) {
-  return device.openLink(`paceflock://sessions/${session.id}`);
-}
-
 /** Chooses Public on the session of a new user, which opens the offer of a zone. */
 export async function startFirstShare(openApp, effort) {
   const user = await createUser();
   const device = await openApp({ user });
   const { page } = device;
-  await openSessionLink(device, await uploadSession(user, effort));
+  await openSummary(device, await uploadSession(user, effort));
   await page.getByRole('radio', { name: 'Public' }).click();
   return page;
 }

@@ -1,4 +1,4 @@
-import { getButton } from './recording';
+import { getButton } from './controls';
 
 /** Captures the loading, error and empty states of the screen that reads `endpoint`. */
 export async function captureQueryStates(

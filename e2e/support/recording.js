@@ -1,8 +1,5 @@
+import { getButton } from './controls';
 import { expect } from './fixtures';
-
-export function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 /** Returns the number shown under a label such as `Distance, km`. */
 export async function readStat(page, label) {

@@ -60,3 +60,7 @@ export async function uploadSession(
   });
   return visibility ? api.patch(endpoint, { visibility }) : session;
 }
+
+export async function listSessions({ api }) {
+  return (await api.get('/sessions')).items;
+}

@@ -7,6 +7,7 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { uses24HourClock } from 'react-native-localize';
 import { i18n } from '../i18n/i18n';
 
+export const DAYS_PER_WEEK = 7;
 const NEAR_DAY_KEYS = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
 // `new Date('2027-01-08')` is midnight in UTC, which is the day before in the Americas.

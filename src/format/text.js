@@ -11,6 +11,11 @@ export function getInitials(name) {
   return outerWords.map((word) => [...word][0]?.toUpperCase()).join('');
 }
 
+/** The first `maxLength` code points of `text`, which is how the server counts length. */
+export function truncateText(text, maxLength) {
+  return [...text].slice(0, maxLength).join('');
+}
+
 export function getFirstName(name) {
   return name.trim().split(/\s+/)[0];
 }

@@ -1,11 +1,8 @@
 import { createFakePlatform } from '../../dev/fakes/createFakePlatform';
+import { flushPromises } from '../../dev/testing/flushPromises';
 import { createRecordingRegistry } from './recordingRegistry';
 
 let platform;
-
-function flushPromises() {
-  return new Promise((resolve) => setTimeout(resolve));
-}
 
 async function startRun({ units = 'km' } = {}) {
   const registry = createRecordingRegistry(platform);

@@ -64,12 +64,19 @@ export function getBounds(coordinates) {
   return bounds;
 }
 
+/** Returns the bounds of `coordinates` with a margin of `marginM` on each side. */
+export function getPaddedBounds(coordinates, marginM) {
+  return getBounds(
+    coordinates.flatMap((coordinate) => [
+      offsetCoordinate(coordinate, -marginM, -marginM),
+      offsetCoordinate(coordinate, marginM, marginM),
+    ]),
+  );
+}
+
 /** Returns the bounds of the circle of `radiusM` around `center`. */
 export function getBoundsAround(center, radiusM) {
-  return getBounds([
-    offsetCoordinate(center, -radiusM, -radiusM),
-    offsetCoordinate(center, radiusM, radiusM),
-  ]);
+  return getPaddedBounds([center], radiusM);
 }
 
 /** Returns the straight-line speed between two coordinates that have a time `t` in milliseconds. */

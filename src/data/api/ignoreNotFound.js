@@ -1,5 +1,13 @@
-/** A rejection handler that turns a missing or hidden resource into null. */
+/**
+ * Whether a request whose only inputs are IDs named a missing or hidden resource. A link with a
+ * malformed ID fails validation, and names none either.
+ */
+export function isNotFound(error) {
+  return ['not_found', 'validation_failed'].includes(error?.code);
+}
+
+/** A rejection handler that turns such an error into null. */
 export function ignoreNotFound(error) {
-  if (error.code !== 'not_found') throw error;
+  if (!isNotFound(error)) throw error;
   return null;
 }

@@ -5,12 +5,17 @@ import { applyComment } from './postView';
 
 const FEED_KEY = getQueryKey(queryKeys.posts, '/feed');
 
+// The ID can come from a deep link, which must not choose the endpoint.
+export function getPostPath(postId) {
+  return `/posts/${encodeURIComponent(postId)}`;
+}
+
 function getPostKey(postId) {
-  return getQueryKey(queryKeys.posts, `/posts/${postId}`);
+  return getQueryKey(queryKeys.posts, getPostPath(postId));
 }
 
 export function getCommentsKey(postId) {
-  return getQueryKey(queryKeys.comments, `/posts/${postId}/comments`);
+  return getQueryKey(queryKeys.comments, `${getPostPath(postId)}/comments`);
 }
 
 /**
@@ -64,7 +69,9 @@ export function cacheNewPost(queryClient, post) {
 
 /** Sends a request whose response is the post and caches it, or drops a post that is gone. */
 export async function syncPost({ api, queryClient }, postId, { method = 'GET', path = '' } = {}) {
-  const post = await api.request({ method, url: `/posts/${postId}${path}` }).catch(ignoreNotFound);
+  const post = await api
+    .request({ method, url: `${getPostPath(postId)}${path}` })
+    .catch(ignoreNotFound);
   updateCachedPost(queryClient, postId, () => post);
 }
 

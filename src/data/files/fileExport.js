@@ -1,4 +1,5 @@
 import { formatIsoDate } from '../../format/dates';
+import { truncateText } from '../../format/text';
 import { ApiError } from '../api/ApiError';
 
 // File systems allow 255 bytes, and a character takes up to four.
@@ -22,9 +23,7 @@ async function shareDownload({ api, tokens, platform }, { endpoint, name, mimeTy
 
 /** @param {{ resource: 'sessions' | 'routes', id: string, name: string }} subject */
 export function exportGpx(account, { resource, id, name }) {
-  const baseName = [...name]
-    .slice(0, MAX_NAME_LENGTH)
-    .join('')
+  const baseName = truncateText(name, MAX_NAME_LENGTH)
     .replace(/[\s/\\:*?"<>|]+/g, ' ')
     .trim();
   return shareDownload(account, {

@@ -1,7 +1,8 @@
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { getWeekStart } from '../../format/dates';
+import { DAYS_PER_WEEK, getWeekStart } from '../../format/dates';
 import { getAveragePaceSPerKm } from '../../track/pace';
+import { SUM_TOLERANCE, sumField } from '../../track/sumField';
 import {
   applySessionWrites,
   deduplicateSessions,
@@ -15,13 +16,6 @@ import {
  */
 
 const MIN_PACE_DISTANCE_M = 1;
-export const DAYS_PER_WEEK = 7;
-/** Keeps a floating-point error in a sum from failing a target that is met exactly. */
-export const TOLERANCE = 1e-6;
-
-function sumField(items, name) {
-  return items.reduce((sum, item) => sum + item[name], 0);
-}
 
 /** What `session`, which has segments, adds to its week. */
 export function toGoalSession({ id, localDate, distanceM, segments }) {
@@ -92,10 +86,10 @@ export function buildGoalView({ storedGoal, localSummaries, writes }) {
     dailyDistancesM,
     isDistanceMet: isDistanceMet({ distanceM, distanceTargetM }),
     isPaceMet:
-      Boolean(paceTargetSPerKm && paceSPerKm) && paceSPerKm <= paceTargetSPerKm + TOLERANCE,
+      Boolean(paceTargetSPerKm && paceSPerKm) && paceSPerKm <= paceTargetSPerKm + SUM_TOLERANCE,
   };
 }
 
 export function isDistanceMet({ distanceM, distanceTargetM }) {
-  return distanceTargetM !== null && distanceM >= distanceTargetM - TOLERANCE;
+  return distanceTargetM !== null && distanceM >= distanceTargetM - SUM_TOLERANCE;
 }

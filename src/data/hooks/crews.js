@@ -1,5 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { truncateText } from '../../format/text';
 import { useAccount } from '../accountContext';
+import { ignoreNotFound } from '../api/ignoreNotFound';
 import { refetchCrewContent } from '../crews/crewSync';
 import { queryKeys } from '../queries/queryKeys';
 import { getQueryKey, useApiQuery, usePagedQuery } from '../queries/useApiQuery';
@@ -15,7 +17,7 @@ function getCrewQueryKey(crewId) {
 function getSearchOptions(search) {
   if (!search) return {};
   return {
-    params: { search: [...search].slice(0, MAX_SEARCH_LENGTH).join('') },
+    params: { search: truncateText(search, MAX_SEARCH_LENGTH) },
     placeholderData: keepPreviousData,
     meta: { isPersisted: false },
   };
@@ -42,15 +44,7 @@ export function useCrew(crewId) {
     queryKey: getCrewQueryKey(crewId),
     initialData: ownCrews?.items.find((crew) => crew.id === crewId),
     initialDataUpdatedAt: 0,
-    async queryFn() {
-      try {
-        return await api.get(`/crews/${encodeURIComponent(crewId)}`);
-      } catch (error) {
-        // A link with a malformed ID gets a 400.
-        if ([400, 404].includes(error.status)) return null;
-        throw error;
-      }
-    },
+    queryFn: () => api.get(`/crews/${encodeURIComponent(crewId)}`).catch(ignoreNotFound),
   });
 }
 

@@ -2,7 +2,7 @@ import { useEffect, useMemo } from 'react';
 import { useAccount } from '../accountContext';
 import { ignoreNotFound } from '../api/ignoreNotFound';
 import { createFeedActions } from '../feed/feedActions';
-import { findCachedPost } from '../feed/feedCache';
+import { findCachedPost, getPostPath } from '../feed/feedCache';
 import {
   affectsPosts,
   applyPostWrites,
@@ -42,7 +42,7 @@ export function useFeed() {
 export function usePost(postId, queryOptions) {
   const { api, queryClient } = useAccount();
   const writes = useQueuedWrites(affectsPosts);
-  const endpoint = `/posts/${postId}`;
+  const endpoint = getPostPath(postId);
   const query = useApiQuery(queryKeys.posts, endpoint, {
     queryFn: () => api.get(endpoint).catch(ignoreNotFound),
     initialData: () => findCachedPost(queryClient, postId),
@@ -63,7 +63,9 @@ export function useSharingStatus(session) {
 
 /** The loaded and unsent comments of a post, oldest first. The next page holds earlier ones. */
 export function useComments(postId) {
-  const query = usePagedQuery(queryKeys.comments, `/posts/${postId}/comments`, { staleTime: 0 });
+  const query = usePagedQuery(queryKeys.comments, `${getPostPath(postId)}/comments`, {
+    staleTime: 0,
+  });
   const writes = useQueuedWrites(affectsPosts);
   return { query, comments: mergeComments(postId, query.data ?? NO_ITEMS, writes) };
 }

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
 import { getWeekStart } from '../../format/dates';
 import { useAccount } from '../accountContext';
 import { deriveGoalFromCache, getGoalEndpoint, getGoalKey } from '../goals/goalCache';
@@ -7,16 +6,17 @@ import { buildGoalView, isGoalWrite } from '../goals/goalView';
 import { queryKeys } from '../queries/queryKeys';
 import { useApiQuery } from '../queries/useApiQuery';
 import { useNow } from './clock';
+import { useLocalSummaries } from './localSessions';
 import { useIsForeground, useRecorderState } from './recorder';
 import { useQueuedWrites } from './writes';
 
 /** A query for the `Goal` of the week of `date`, or of this week, with what has not been sent. */
 export function useGoal(date) {
-  const { localSessions, queryClient } = useAccount();
+  const { queryClient } = useAccount();
   const currentWeekStart = getWeekStart(useNow());
   const weekStart = date ? getWeekStart(date) : currentWeekStart;
   const query = useApiQuery(queryKeys.goals, getGoalEndpoint(weekStart));
-  const localSummaries = useStore(localSessions.store, (state) => state.sessions);
+  const localSummaries = useLocalSummaries();
   const writes = useQueuedWrites(isGoalWrite);
   const canDerive = weekStart === currentWeekStart && (query.isPaused || query.isError);
 

@@ -1,15 +1,15 @@
 import { useQuery } from '@tanstack/react-query';
 import { v4 as createUuid } from 'uuid';
-import { useStore } from 'zustand';
 import { getWeekStart } from '../../format/dates';
 import { useAccount } from '../accountContext';
 import { getCurrentPlansQuery, getPlanQuery, getWeekPlansQuery } from '../plans/planCache';
 import { isPlanWrite, mergePlans } from '../plans/planView';
 import { useNow } from './clock';
+import { useLocalSummaries } from './localSessions';
 import { useQueuedWrites } from './writes';
 
 function useMergedPlans(storedPlans) {
-  const localSummaries = useStore(useAccount().localSessions.store, (state) => state.sessions);
+  const localSummaries = useLocalSummaries();
   const writes = useQueuedWrites(isPlanWrite);
   return mergePlans({ storedPlans, writes, localSummaries, now: useNow() });
 }

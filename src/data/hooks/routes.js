@@ -1,5 +1,6 @@
 import { keepPreviousData } from '@tanstack/react-query';
 import { useAccount } from '../accountContext';
+import { ignoreNotFound } from '../api/ignoreNotFound';
 import { queryKeys } from '../queries/queryKeys';
 import { getQueryKey, useApiQuery, usePagedQuery } from '../queries/useApiQuery';
 
@@ -56,11 +57,7 @@ export function useRoute(routeId) {
     enabled: Boolean(routeId),
     initialData: () => findListedRoute(queryClient, routeId),
     initialDataUpdatedAt: 0,
-    queryFn: () =>
-      api.get(endpoint).catch((error) => {
-        if (![400, 404].includes(error.status)) throw error;
-        return null;
-      }),
+    queryFn: () => api.get(endpoint).catch(ignoreNotFound),
   });
 }
 

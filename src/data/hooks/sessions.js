@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { fromBatches } from '../../track/batches';
 import { trimTrack } from '../../track/trim';
 import { useAccount } from '../accountContext';
+import { isNotFound } from '../api/ignoreNotFound';
 import { queryKeys } from '../queries/queryKeys';
 import { useApiQuery, usePagedQuery } from '../queries/useApiQuery';
 import { createSessionActions } from '../sessions/sessionActions';
@@ -15,6 +16,7 @@ import {
   isSessionWrite,
   mergeSessions,
 } from '../sessions/sessionView';
+import { useLocalSummaries } from './localSessions';
 import { useQueuedWrites } from './writes';
 
 /** The server's totals, as `items` by month and sport. `sumTotals` adds them up. */
@@ -29,10 +31,10 @@ export function useSessionTotals() {
  * @param {import('../sessions/sessionView').SessionFilter} filter Keep its identity stable.
  */
 export function useSessionHistory(filter) {
-  const { localSessions, queryClient } = useAccount();
+  const { queryClient } = useAccount();
   const query = usePagedQuery(queryKeys.sessions, '/sessions', { params: filter });
   const totalsQuery = useSessionTotals();
-  const localSummaries = useStore(localSessions.store, (state) => state.sessions);
+  const localSummaries = useLocalSummaries();
   const writes = useQueuedWrites(isSessionWrite);
   const storedRows = totalsQuery.data?.items;
 
@@ -68,12 +70,12 @@ export function useSession(sessionId) {
   const { localSessions, queryClient } = useAccount();
   const summary = useStore(localSessions.store, () => localSessions.getSummary(sessionId));
   const writes = useQueuedWrites(isSessionWrite);
-  const query = useApiQuery(queryKeys.sessions, `/sessions/${sessionId}`, {
+  const query = useApiQuery(queryKeys.sessions, `/sessions/${encodeURIComponent(sessionId)}`, {
     enabled: !summary,
     initialData: () => findCachedSession(queryClient, sessionId),
     initialDataUpdatedAt: 0,
   });
-  const storedSession = query.error?.code === 'not_found' ? null : query.data;
+  const storedSession = isNotFound(query.error) ? null : query.data;
 
   const data = useMemo(() => {
     const session = summary ? fromLocalSummary(summary) : storedSession;

@@ -1,6 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { ignoreNotFound } from '../api/ignoreNotFound';
 import { queryKeys } from '../queries/queryKeys';
 
 const PAGE_SIZE = 100;
@@ -46,11 +47,7 @@ function getDetailKey(planId) {
 export function getPlanQuery({ api, queryClient }, planId) {
   return {
     queryKey: getDetailKey(planId),
-    queryFn: () =>
-      api.get(getPlanEndpoint(planId)).catch((error) => {
-        if (error.code === 'not_found') return null;
-        throw error;
-      }),
+    queryFn: () => api.get(getPlanEndpoint(planId)).catch(ignoreNotFound),
     initialData: () =>
       queryClient
         .getQueriesData({ queryKey: LIST_KEY })

@@ -1,3 +1,4 @@
+import { sumField } from '../../track/sumField';
 import { getMonth, matchesFilter } from './sessionView';
 
 /** The row of `GET /session-totals` that adds `session`, or with a `sign` of -1 subtracts it. */
@@ -24,16 +25,12 @@ export function adjustTotals(rows, { removedSessions, addedSessions }) {
 export function sumTotals(rows, filter) {
   const matchingRows = rows.filter((row) => matchesFilter(row, filter));
   // Subtraction can leave a rounding error below zero, which would be formatted as "-0".
-  const sumField = (name) =>
-    Math.max(
-      0,
-      matchingRows.reduce((sum, row) => sum + row[name], 0),
-    );
+  const getTotal = (name) => Math.max(0, sumField(matchingRows, name));
   return {
-    sessionCount: sumField('sessionCount'),
-    distanceM: sumField('distanceM'),
-    movingTimeS: sumField('movingTimeS'),
-    elevGainM: sumField('elevGainM'),
+    sessionCount: getTotal('sessionCount'),
+    distanceM: getTotal('distanceM'),
+    movingTimeS: getTotal('movingTimeS'),
+    elevGainM: getTotal('elevGainM'),
   };
 }
 

@@ -1,4 +1,5 @@
 import { getSessionTitle } from '../../format/sessions';
+import { truncateText } from '../../format/text';
 import { toBatches } from '../../track/batches';
 import fieldLimits from '../api/fieldLimits.json';
 import { cacheSession } from './sessionCache';
@@ -7,7 +8,7 @@ import { getFixedOffsetZone, getPhoneOffsetMinutes } from './timeZones';
 
 /** A title read from an imported file can have any length. */
 function truncateTitle(title) {
-  return [...(title ?? '')].slice(0, fieldLimits.SessionFinish.title.maxLength).join('');
+  return truncateText(title ?? '', fieldLimits.SessionFinish.title.maxLength);
 }
 
 async function startUpload(api, endpoint, { startedAt, timeZone }) {

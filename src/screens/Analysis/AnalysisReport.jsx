@@ -8,7 +8,7 @@ import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SportSwitch } from '../../components/SportFilters';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -23,8 +23,6 @@ import { PredictionsCard } from './PredictionsCard';
 import { ProgressionCard } from './ProgressionCard';
 import { PaceCard, VolumeCard } from './WeeklyCards';
 import { isActiveWeek, sumWeeks } from './weeklyTrend';
-
-const SPORTS = ['run', 'walk', 'ride'];
 
 function AnalysisCards({ analysis: { weeks, progression, predictions }, sport }) {
   const { t } = useTranslation();
@@ -75,7 +73,6 @@ function AnalysisSkeleton() {
 }
 
 export function AnalysisReport() {
-  const { t } = useTranslation();
   const [sport, setSport] = useState('run');
   const query = useAnalysis(sport);
   return (
@@ -84,13 +81,7 @@ export function AnalysisReport() {
       backdrop={<RadialGlow color={colors.cobalt} opacity={0.6} style={styles.glow} />}
     >
       <ScreenHeader>
-        <SegmentedControl
-          isCompact
-          label={t('common.sport')}
-          options={SPORTS.map((value) => ({ value, title: t(`common.sports.${value}`) }))}
-          value={sport}
-          onChange={setSport}
-        />
+        <SportSwitch value={sport} onChange={setSport} />
       </ScreenHeader>
       <ScrollContent key={sport} gap={spacing.md} onRefresh={query.refetch}>
         <Headline i18nKey={`analysis.headline.${sport}`} />

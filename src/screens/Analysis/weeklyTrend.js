@@ -1,4 +1,5 @@
 import { getAveragePaceSPerKm } from '../../track/pace';
+import { sumField } from '../../track/sumField';
 
 const MIN_SHOWN_WEEK_COUNT = 12;
 export const TREND_WEEK_COUNT = 4;
@@ -8,11 +9,10 @@ export function isActiveWeek(week) {
 }
 
 export function sumWeeks(weeks) {
-  const sumField = (name) => weeks.reduce((sum, week) => sum + week[name], 0);
   return {
-    sessionCount: sumField('sessionCount'),
-    distanceM: sumField('distanceM'),
-    movingTimeS: sumField('movingTimeS'),
+    sessionCount: sumField(weeks, 'sessionCount'),
+    distanceM: sumField(weeks, 'distanceM'),
+    movingTimeS: sumField(weeks, 'movingTimeS'),
   };
 }
 

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AthleteHeading } from '../../components/athlete/AthleteHeading';
 import { AthleteTotalsCard } from '../../components/athlete/AthleteTotalsCard';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
 import { PagedList } from '../../components/page/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SessionRow } from '../../components/session/SessionRow';
+import { SportChips } from '../../components/SportFilters';
 import { EmptyState } from '../../components/state/EmptyState';
 import { Notice } from '../../components/state/Notice';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -35,14 +36,7 @@ export function AthleteContent({ athlete, onRefresh }) {
       <View style={styles.totals}>
         {(sports.length > 1 || sport) && (
           <ChipRow>
-            {[undefined, ...sports].map((option) => (
-              <Chip
-                key={option ?? 'all'}
-                title={t(option ? `common.sports.${option}` : 'history.allSports')}
-                isSelected={option === sport}
-                onPress={() => setSport(option)}
-              />
-            ))}
+            <SportChips sports={sports} value={sport} onChange={setSport} />
           </ChipRow>
         )}
         <AthleteTotalsCard totals={sumTotals(athlete.totals, { sport })} />

@@ -2,10 +2,8 @@ import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { Row } from '../../components/Row';
-import { EmptyState } from '../../components/state/EmptyState';
-import { QueryView } from '../../components/state/QueryView';
+import { QueryFallback } from '../../components/state/QueryFallback';
 import { Skeleton } from '../../components/state/Skeleton';
 import { useAthlete } from '../../data/hooks/privacy';
 import { radii, spacing } from '../../theme/metrics';
@@ -25,7 +23,7 @@ function AthleteSkeleton() {
   );
 }
 
-export function AthleteScreen({ navigation, route }) {
+export function AthleteScreen({ route }) {
   const { t } = useTranslation();
   const query = useAthlete(route.params.userId);
   const athlete = query.data;
@@ -37,18 +35,13 @@ export function AthleteScreen({ navigation, route }) {
       {athlete ? (
         <AthleteContent key={athlete.user.id} athlete={athlete} onRefresh={query.refetch} />
       ) : (
-        <ScrollContent>
-          <QueryView query={query} skeleton={<AthleteSkeleton />}>
-            {() => (
-              <EmptyState
-                icon={UserRoundX}
-                title={t('privacy.athlete.missingTitle')}
-                message={t('privacy.athlete.missingMessage')}
-                action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
-              />
-            )}
-          </QueryView>
-        </ScrollContent>
+        <QueryFallback
+          query={query}
+          skeleton={<AthleteSkeleton />}
+          icon={UserRoundX}
+          title={t('privacy.athlete.missingTitle')}
+          message={t('privacy.athlete.missingMessage')}
+        />
       )}
       {safetyMenu.sheets}
     </Screen>

@@ -6,6 +6,7 @@ import { ChipRow } from '../../components/Chip';
 import { CrewEmblem } from '../../components/CrewEmblem';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Text } from '../../components/Text';
+import { formatMemberCount } from '../../format/crews';
 import { radii, spacing } from '../../theme/metrics';
 
 export function SharedCrews({ crews }) {
@@ -26,7 +27,7 @@ export function SharedCrews({ crews }) {
             <View>
               <Text variant="label">{crew.name}</Text>
               <Text variant="caption" color="muted">
-                {t('crews.memberCount', { count: crew.memberCount })}
+                {formatMemberCount(crew)}
               </Text>
             </View>
           </Card>

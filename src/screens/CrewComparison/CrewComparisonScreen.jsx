@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
 import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { Row } from '../../components/Row';
-import { SPORT_ICONS } from '../../components/SportPicker';
+import { SportChips } from '../../components/SportFilters';
 import { EmptyState } from '../../components/state/EmptyState';
 import { Skeleton } from '../../components/state/Skeleton';
 import { StatRow } from '../../components/StatRow';
@@ -23,7 +23,6 @@ import { ComparisonRow } from './ComparisonRow';
 import { WeekPicker } from './WeekPicker';
 import { getWeekStats } from './weekStats';
 
-const SPORT_FILTERS = [undefined, ...Object.keys(SPORT_ICONS)];
 const STAT_LABEL_KEYS = { distance: 'units.distanceLabel', best: 'crews.detail.best' };
 
 function Comparison({ crew }) {
@@ -52,14 +51,7 @@ function Comparison({ crew }) {
         </Text>
       </Card>
       <ChipRow>
-        {SPORT_FILTERS.map((option) => (
-          <Chip
-            key={option ?? 'all'}
-            title={t(option ? `common.sports.${option}` : 'crews.comparison.allSports')}
-            isSelected={option === sport}
-            onPress={() => setSport(option)}
-          />
-        ))}
+        <SportChips value={sport} onChange={setSport} />
       </ChipRow>
       {rows.length > 0 && (
         <Row isSpread>

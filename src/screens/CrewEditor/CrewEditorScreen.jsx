@@ -3,16 +3,12 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
+import { EditorScreen } from '../../components/form/EditorScreen';
 import { Field } from '../../components/form/Field';
 import { FormField } from '../../components/form/FormField';
-import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { useSubmit } from '../../components/form/useSubmit';
-import { Screen } from '../../components/page/Screen';
-import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { ErrorNotice, Notice } from '../../components/state/Notice';
+import { Notice } from '../../components/state/Notice';
 import { getTextRules } from '../../data/api/fieldRules';
 import { useCrewActions } from '../../data/hooks/crews';
 import { CrewCard } from '../Crews/CrewCard';
@@ -37,7 +33,7 @@ function CrewForm({ crew }) {
   const form = useForm({ defaultValues: { name, description, isPublic, icon, color } });
   const { control } = form;
   const draft = useWatch({ control });
-  const { submit, error, isSubmitting } = useSubmit(form, async (fields) => {
+  const submission = useSubmit(form, async (fields) => {
     if (isNew) {
       navigation.replace('CrewDetail', { crewId: (await createCrew(fields)).id });
     } else {
@@ -47,65 +43,55 @@ function CrewForm({ crew }) {
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button
-            title={t(isNew ? 'crews.create' : 'common.save')}
-            isLoading={isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
+    <EditorScreen
+      title={t(isNew ? 'crews.editor.newTitle' : 'crews.menu.edit')}
+      submitTitle={t(isNew ? 'crews.create' : 'common.save')}
+      control={control}
+      submission={submission}
     >
-      <ScreenHeader isModal title={t(isNew ? 'crews.editor.newTitle' : 'crews.menu.edit')} />
-      <ScrollContent>
-        <CrewCard
-          crew={{ ...crew, ...draft, name: draft.name.trim() || t('crews.editor.namePlaceholder') }}
-        />
+      <CrewCard
+        crew={{ ...crew, ...draft, name: draft.name.trim() || t('crews.editor.namePlaceholder') }}
+      />
+      <FormField
+        control={control}
+        name="name"
+        rules={getTextRules('CrewInput', 'name')}
+        label={t('crews.editor.name')}
+        placeholder={t('crews.editor.namePlaceholder')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('description')}
+      />
+      <FormField
+        control={control}
+        name="description"
+        rules={getTextRules('CrewInput', 'description')}
+        label={t('crews.editor.description')}
+        placeholder={t('crews.editor.descriptionPlaceholder')}
+        multiline
+      />
+      <Field
+        label={t('crews.editor.access')}
+        hint={t(draft.isPublic ? 'crews.editor.publicHint' : 'crews.editor.privateHint')}
+      >
         <FormField
+          as={SegmentedControl}
           control={control}
-          name="name"
-          rules={getTextRules('CrewInput', 'name')}
-          label={t('crews.editor.name')}
-          placeholder={t('crews.editor.namePlaceholder')}
-          autoCapitalize="words"
-          returnKeyType="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('description')}
-        />
-        <FormField
-          control={control}
-          name="description"
-          rules={getTextRules('CrewInput', 'description')}
-          label={t('crews.editor.description')}
-          placeholder={t('crews.editor.descriptionPlaceholder')}
-          multiline
-        />
-        <Field
+          name="isPublic"
           label={t('crews.editor.access')}
-          hint={t(draft.isPublic ? 'crews.editor.publicHint' : 'crews.editor.privateHint')}
-        >
-          <FormField
-            as={SegmentedControl}
-            control={control}
-            name="isPublic"
-            label={t('crews.editor.access')}
-            options={[
-              { value: false, title: t('crews.editor.private'), icon: Lock },
-              { value: true, title: t('crews.editor.public'), icon: Globe },
-            ]}
-          />
-        </Field>
-        {draft.isPublic && !isPublic && !isNew && (
-          <Notice message={t('crews.editor.becomingPublic')} />
-        )}
-        <FormField as={ColorField} control={control} name="color" />
-        <FormField as={IconField} control={control} name="icon" />
-      </ScrollContent>
-      <UnsavedChangesGuard control={control} />
-    </Screen>
+          options={[
+            { value: false, title: t('crews.editor.private'), icon: Lock },
+            { value: true, title: t('crews.editor.public'), icon: Globe },
+          ]}
+        />
+      </Field>
+      {draft.isPublic && !isPublic && !isNew && (
+        <Notice message={t('crews.editor.becomingPublic')} />
+      )}
+      <FormField as={ColorField} control={control} name="color" />
+      <FormField as={IconField} control={control} name="icon" />
+    </EditorScreen>
   );
 }
 

@@ -20,15 +20,15 @@ import { CrewmatePanel } from './CrewmatePanel';
 
 function MapPlaceholder({ isAnyoneActive }) {
   const { t } = useTranslation();
-  const textKey = isAnyoneActive ? 'crews.presence.noPositions' : 'crews.presence.nobody';
+  const reason = isAnyoneActive ? 'noPositions' : 'nobody';
   return (
     <ScrollContent>
       <QueryView query={usePresenceQuery()} skeleton={<Skeleton height={380} radius={radii.map} />}>
         {() => (
           <EmptyState
             icon={isAnyoneActive ? MapPinOff : Radio}
-            title={t(textKey)}
-            message={t(`${textKey}Message`)}
+            title={t(`crews.presence.${reason}`)}
+            message={t(`crews.presence.${reason}Message`)}
           />
         )}
       </QueryView>

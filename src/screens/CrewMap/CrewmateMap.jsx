@@ -4,20 +4,11 @@ import { StyleSheet } from 'react-native';
 import { TrackMap } from '../../components/map/TrackMap';
 import { useContentInsets } from '../../components/page/Screen';
 import { useRetainedValue } from '../../components/state/useRetainedValue';
-import { getBounds, offsetCoordinate } from '../../track/geometry';
+import { getPaddedBounds } from '../../track/geometry';
 import { CrewmateMarker } from './CrewmateMarker';
 
 const MARGIN_M = 350;
 const HEADER_CLEARANCE = 110;
-
-function getFramingBounds(positions) {
-  return getBounds(
-    positions.flatMap((position) => [
-      offsetCoordinate(position, -MARGIN_M, -MARGIN_M),
-      offsetCoordinate(position, MARGIN_M, MARGIN_M),
-    ]),
-  );
-}
 
 /**
  * `crewmates`, who all have a position. The camera follows the one with `focus.userId`, or all of
@@ -29,8 +20,9 @@ export function CrewmateMap({ crewmates, focus, onSelect }) {
   const [pannedFocus, setPannedFocus] = useState(null);
   const isFollowing = pannedFocus !== focus;
   const selected = crewmates.find(({ userId }) => userId === focus.userId);
-  const { minLat, minLng, maxLat, maxLng } = getFramingBounds(
+  const { minLat, minLng, maxLat, maxLng } = getPaddedBounds(
     (selected ? [selected] : crewmates).map(({ position }) => position),
+    MARGIN_M,
   );
   // The camera moves when `bounds` changes identity, which following again must also cause.
   const followedBounds = useMemo(

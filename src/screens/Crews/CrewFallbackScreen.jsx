@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
+import { useOpenPane } from '../../components/page/useOpenPane';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -11,7 +11,7 @@ import { radii } from '../../theme/metrics';
 /** The screen while there is no crew to show: a `refusal` (`EmptyState` props), or `query`'s state. */
 export function CrewFallbackScreen({ query, refusal }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPane = useOpenPane();
   const skeleton = (
     <>
       <Skeleton height={160} radius={radii.card} />
@@ -21,7 +21,7 @@ export function CrewFallbackScreen({ query, refusal }) {
   );
 
   function openCrewsPane() {
-    navigation.navigate('Tabs', { screen: 'Explore', params: { pane: 'crews' } }, { pop: true });
+    openPane('Explore', 'crews');
   }
 
   return (

@@ -10,9 +10,9 @@ import { ListRow } from '../../components/ListRow';
 import { useAccount } from '../../data/accountContext';
 import { getMeetingPoint } from '../../data/events';
 import { useCurrentLocation } from '../../data/hooks/location';
+import { formatDistanceAway } from '../../format/events';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { formatDistanceAway } from '../Events/eventText';
 import { MeetingPointSheet } from '../Events/MeetingPointSheet';
 
 /** The rows for the meeting point, the host, the crew and the weekly repeat. */
@@ -32,7 +32,7 @@ export function EventFacts({ event }) {
         title={event.meetLabel || t('events.detail.meetAtPin')}
         subtitle={joinDetails(
           t('events.detail.meetingPoint'),
-          formatDistanceAway(event, position, unitFormat),
+          formatDistanceAway(getMeetingPoint(event), position, unitFormat),
         )}
         onPress={() => setIsMapOpen(true)}
       />

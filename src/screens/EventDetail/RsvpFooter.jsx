@@ -89,7 +89,12 @@ export function RsvpFooter({ event }) {
           title={t('events.rsvp.record')}
           icon={Play}
           isIconFilled
-          onPress={() => navigation.navigate('Record', { routeId: event.routeId ?? undefined })}
+          onPress={() =>
+            navigation.navigate('Record', {
+              mode: event.sport,
+              routeId: event.routeId ?? undefined,
+            })
+          }
         />
       )}
     </>

@@ -2,14 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
-import { Button } from '../../components/Button';
+import { EditorScreen } from '../../components/form/EditorScreen';
 import { FormField } from '../../components/form/FormField';
-import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { useSubmit } from '../../components/form/useSubmit';
-import { Screen } from '../../components/page/Screen';
-import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
-import { ErrorNotice, Notice } from '../../components/state/Notice';
+import { Notice } from '../../components/state/Notice';
 import { showToast } from '../../components/state/toast';
 import { useAccount } from '../../data/accountContext';
 import { getTextRules } from '../../data/api/fieldRules';
@@ -34,59 +30,50 @@ function EventForm({ title, submitTitle, event, defaultValues, onSubmit }) {
   const { t } = useTranslation();
   const form = useForm({ defaultValues });
   const { control, formState } = form;
-  const { submit, error, isSubmitting } = useSubmit(form, (values) =>
-    onSubmit(values, formState.defaultValues),
-  );
+  const submission = useSubmit(form, (values) => onSubmit(values, formState.defaultValues));
   const { userId } = useAccount();
   const zonePrompt = useZonePrompt();
   const route = useRoute(useWatch({ control, name: 'routeId' })).data;
   const revealsRoute = route?.ownerId === userId && !route.isPublic;
+  const submit = revealsRoute
+    ? () => zonePrompt.confirmShare(submission.submit)
+    : submission.submit;
   // The form is long, so a field with an error may be out of view.
   const errorCount = Object.keys(formState.errors).length;
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          {errorCount > 0 && (
-            <Notice message={t('events.editor.errorCount', { count: errorCount })} />
-          )}
-          <Button
-            title={submitTitle}
-            isLoading={isSubmitting}
-            onPress={revealsRoute ? () => zonePrompt.confirmShare(submit) : submit}
-          />
-        </>
+    <EditorScreen
+      title={title}
+      submitTitle={submitTitle}
+      control={control}
+      submission={{ ...submission, submit }}
+      notice={
+        errorCount > 0 && <Notice message={t('events.editor.errorCount', { count: errorCount })} />
       }
     >
-      <ScreenHeader isModal title={title} />
-      <ScrollContent>
-        <FormField
-          control={control}
-          name="title"
-          rules={getTextRules('EventCreate', 'title')}
-          label={t('events.editor.title')}
-          placeholder={t('events.editor.titlePlaceholder')}
-          returnKeyType="done"
-        />
-        <EffortFields form={form} schemaName="EventCreate" />
-        <EventRouteField form={form} />
-        <ScheduleFields control={control} event={event} />
-        <MeetingPointFields control={control} />
-        <AudienceFields control={control} event={event} />
-        <FormField
-          control={control}
-          name="description"
-          rules={getTextRules('EventCreate', 'description')}
-          label={t('events.editor.description')}
-          placeholder={t('events.editor.descriptionPlaceholder')}
-          multiline
-        />
-      </ScrollContent>
-      <UnsavedChangesGuard control={control} />
+      <FormField
+        control={control}
+        name="title"
+        rules={getTextRules('EventCreate', 'title')}
+        label={t('events.editor.title')}
+        placeholder={t('events.editor.titlePlaceholder')}
+        returnKeyType="done"
+      />
+      <EffortFields form={form} schemaName="EventCreate" />
+      <EventRouteField form={form} />
+      <ScheduleFields control={control} event={event} />
+      <MeetingPointFields control={control} />
+      <AudienceFields control={control} event={event} />
+      <FormField
+        control={control}
+        name="description"
+        rules={getTextRules('EventCreate', 'description')}
+        label={t('events.editor.description')}
+        placeholder={t('events.editor.descriptionPlaceholder')}
+        multiline
+      />
       {zonePrompt.sheet}
-    </Screen>
+    </EditorScreen>
   );
 }
 

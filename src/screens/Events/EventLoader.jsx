@@ -6,6 +6,7 @@ import { ScrollContent } from '../../components/page/ScrollContent';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
+import { isNotFound } from '../../data/api/ignoreNotFound';
 import { useEvent } from '../../data/hooks/events';
 import { radii } from '../../theme/metrics';
 
@@ -14,7 +15,7 @@ export function EventLoader({ eventId, children }) {
   const { t } = useTranslation();
   const query = useEvent(eventId);
   // The cache still holds an event that the user has lost access to.
-  const isHidden = query.error?.code === 'not_found';
+  const isHidden = isNotFound(query.error);
   if (query.data && !isHidden) return children(query.data);
 
   return (

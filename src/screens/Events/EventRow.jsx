@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { AgendaRow } from '../../components/AgendaRow';
 import { Tag } from '../../components/Tag';
-import { getEventPhase, getRemainingCapacity } from '../../data/events';
+import { getEventPhase, getMeetingPoint, getRemainingCapacity } from '../../data/events';
 import { formatTime } from '../../format/dates';
+import { formatDistanceAway, formatLaterMonth } from '../../format/events';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { formatDistanceAway, formatLaterMonth } from './eventText';
 
 export const EVENT_ROW_HEIGHT = 65;
 
@@ -31,7 +31,7 @@ export function EventRow({ event, position, ...rowProps }) {
   const unitFormat = useUnitFormat();
   const tagName = getTagName(event);
   const isScheduled = event.status === 'scheduled';
-  const distanceAway = formatDistanceAway(event, position, unitFormat);
+  const distanceAway = formatDistanceAway(getMeetingPoint(event), position, unitFormat);
   const hasRoomForCount = !(tagName && distanceAway);
   const details = [
     event.sport !== 'run' && t(`common.sports.${event.sport}`),

@@ -12,7 +12,7 @@ import { formatDay } from '../../format/dates';
 import { joinDetails } from '../../format/text';
 import { colors } from '../../theme/colors';
 import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
-import { getBounds, offsetCoordinate } from '../../track/geometry';
+import { getPaddedBounds } from '../../track/geometry';
 import { DayMarker } from './DayMarker';
 
 const MAP_HEIGHT_FRACTION = 0.29;
@@ -20,15 +20,6 @@ const MIN_MAP_HEIGHT = 176;
 const MAP_PADDING = { top: 76, right: 32, bottom: 16, left: 32 };
 // Keeps streets around a lone pin in view.
 const POINT_MARGIN_M = 300;
-
-function getMapBounds(points) {
-  return getBounds(
-    points.flatMap((point) => [
-      offsetCoordinate(point, -POINT_MARGIN_M, -POINT_MARGIN_M),
-      offsetCoordinate(point, POINT_MARGIN_M, POINT_MARGIN_M),
-    ]),
-  );
-}
 
 export function useMapHeight() {
   return Math.max(useWindowDimensions().height * MAP_HEIGHT_FRACTION, MIN_MAP_HEIGHT);
@@ -41,7 +32,7 @@ export function EventsMap({ events, position, caption, selectedId, onSelect, onO
   const selectedEvent = events.find(({ id }) => id === selectedId);
   // A refetch that moves no pin must not reset a camera that the user has moved.
   const pointsKey = JSON.stringify([position, ...events.map(getMeetingPoint)].filter(Boolean));
-  const bounds = useMemo(() => getMapBounds(JSON.parse(pointsKey)), [pointsKey]);
+  const bounds = useMemo(() => getPaddedBounds(JSON.parse(pointsKey), POINT_MARGIN_M), [pointsKey]);
 
   // Later markers are drawn on top: the earliest events, and above them the selected one.
   const stackedEvents = [

@@ -3,20 +3,18 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Chip, ChipRow } from '../../components/Chip';
 import { DistanceField } from '../../components/form/DistanceField';
+import { EditorScreen } from '../../components/form/EditorScreen';
 import { FormField } from '../../components/form/FormField';
 import { PaceField } from '../../components/form/PaceField';
-import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { useSubmit } from '../../components/form/useSubmit';
 import { Headline } from '../../components/Headline';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
-import { ErrorNotice } from '../../components/state/Notice';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
@@ -24,6 +22,7 @@ import { TextButton } from '../../components/TextButton';
 import { getDistanceRules } from '../../data/api/fieldRules';
 import { useGoal, useGoalActions } from '../../data/hooks/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
+import { spacing } from '../../theme/metrics';
 import { getRecentAverageM, listDistanceSuggestionsM } from './distanceSuggestions';
 
 const NO_TARGETS = { distanceTargetM: null, paceTargetSPerKm: null };
@@ -101,47 +100,42 @@ function GoalForm({ goal: { weekStart, distanceTargetM, paceTargetSPerKm, previo
   const navigation = useNavigation();
   const { setTargets } = useGoalActions();
   const form = useForm({ defaultValues: { distanceTargetM, paceTargetSPerKm } });
-  const { submit, error, isSubmitting } = useSubmit(form, async (targets) => {
+  const submission = useSubmit(form, async (targets) => {
     await setTargets(weekStart, targets);
     navigation.goBack();
   });
 
   function clearTargets() {
     form.reset(NO_TARGETS);
-    submit();
+    submission.submit();
   }
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button title={t('goals.editor.save')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+    <EditorScreen
+      title={t('goals.editor.title')}
+      submitTitle={t('goals.editor.save')}
+      control={form.control}
+      submission={submission}
+      gap={spacing.md}
     >
-      <ScreenHeader isModal title={t('goals.editor.title')} />
-      <ScrollContent gap={12}>
-        <Headline i18nKey="goals.editor.headline" />
-        <Text color="muted">{t('goals.editor.message')}</Text>
-        <DistanceTargetCard form={form} previousWeeks={previousWeeks} />
-        <Card>
-          <FormField
-            as={PaceField}
-            control={form.control}
-            name="paceTargetSPerKm"
-            sport="run"
-            label={t('goals.pace.title')}
-            placeholder={t('goals.editor.noTarget')}
-            hint={t('goals.editor.paceHint')}
-          />
-        </Card>
-        {Boolean(distanceTargetM || paceTargetSPerKm) && (
-          <ClearTargetsButton onConfirmed={clearTargets} />
-        )}
-      </ScrollContent>
-      <UnsavedChangesGuard control={form.control} />
-    </Screen>
+      <Headline i18nKey="goals.editor.headline" />
+      <Text color="muted">{t('goals.editor.message')}</Text>
+      <DistanceTargetCard form={form} previousWeeks={previousWeeks} />
+      <Card>
+        <FormField
+          as={PaceField}
+          control={form.control}
+          name="paceTargetSPerKm"
+          sport="run"
+          label={t('goals.pace.title')}
+          placeholder={t('goals.editor.noTarget')}
+          hint={t('goals.editor.paceHint')}
+        />
+      </Card>
+      {Boolean(distanceTargetM || paceTargetSPerKm) && (
+        <ClearTargetsButton onConfirmed={clearTargets} />
+      )}
+    </EditorScreen>
   );
 }
 

@@ -21,14 +21,14 @@ function getProgressText(goal, unitFormat) {
 }
 
 /** Tells `name` how this week's goal stands and opens Goals. Without a goal it renders `fallback`. */
-export function GoalHeadline({ name, fallback, style }) {
+export function GoalHeadline({ name, fallback }) {
   const navigation = useNavigation();
   const unitFormat = useUnitFormat();
   const goal = useGoal().data;
   const text = goal && getProgressText(goal, unitFormat);
   if (!text) return fallback;
   return (
-    <Touchable onPress={() => navigation.navigate('Training', { pane: 'goals' })} style={style}>
+    <Touchable onPress={() => navigation.navigate('Training', { pane: 'goals' })}>
       <Headline
         numberOfLines={3}
         i18nKey={`goals.feedHeadline.${text.key}`}

@@ -1,28 +1,28 @@
 import { addDays } from 'date-fns/addDays';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { DAYS_PER_WEEK, TOLERANCE } from '../../data/goals/goalView';
-import { formatDate } from '../../format/dates';
+import { DAYS_PER_WEEK, formatDate } from '../../format/dates';
 import { formatDuration } from '../../format/numbers';
 import { i18n } from '../../i18n/i18n';
+import { SUM_TOLERANCE } from '../../track/sumField';
 
 // Progress is rounded down and distance gaps are rounded up, so a goal never looks met before it is.
 
 /** `33.2`, without the unit. */
 export function formatProgress(distanceM, { unitLengthM, formatDistance }) {
   const stepM = unitLengthM / 10;
-  return formatDistance(Math.floor((distanceM + TOLERANCE) / stepM) * stepM, 1);
+  return formatDistance(Math.floor((distanceM + SUM_TOLERANCE) / stepM) * stepM, 1);
 }
 
 /** `4.2 mi`. */
 export function formatDistanceGap(gapM, { unitLengthM, formatDistanceWithUnit }) {
   const stepM = unitLengthM / 10;
-  return formatDistanceWithUnit(Math.ceil((gapM - TOLERANCE) / stepM) * stepM, 1);
+  return formatDistanceWithUnit(Math.ceil((gapM - SUM_TOLERANCE) / stepM) * stepM, 1);
 }
 
 /** From 0 to 100. */
 export function getPercent(distanceM, targetM) {
-  return Math.min(100, Math.floor(((distanceM + TOLERANCE) / targetM) * 100));
+  return Math.min(100, Math.floor(((distanceM + SUM_TOLERANCE) / targetM) * 100));
 }
 
 /** `18 s`, and from one minute on `1:05`. */

@@ -2,8 +2,9 @@ import { isThisYear } from 'date-fns/isThisYear';
 import { parseISO } from 'date-fns/parseISO';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Chip, ChipRow } from '../../components/Chip';
+import { ChipRow } from '../../components/Chip';
 import { Headline } from '../../components/Headline';
+import { SportChips } from '../../components/SportFilters';
 import { ErrorNotice } from '../../components/state/Notice';
 import { Skeleton } from '../../components/state/Skeleton';
 import { StatRow } from '../../components/StatRow';
@@ -11,7 +12,6 @@ import { formatDate } from '../../format/dates';
 import { formatNumber } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { spacing } from '../../theme/metrics';
-import { MODES } from '../../track/modes';
 import { MonthChip } from './MonthChip';
 
 function DistanceHeadline({ distanceM, month }) {
@@ -22,7 +22,6 @@ function DistanceHeadline({ distanceM, month }) {
 }
 
 function Filters({ filter, months, onChange }) {
-  const { t } = useTranslation();
   return (
     <ChipRow>
       <MonthChip
@@ -30,14 +29,7 @@ function Filters({ filter, months, onChange }) {
         value={filter.month}
         onChange={(month) => onChange({ ...filter, month })}
       />
-      {[undefined, ...MODES].map((sport) => (
-        <Chip
-          key={sport ?? 'all'}
-          title={t(sport ? `common.sports.${sport}` : 'history.allSports')}
-          isSelected={filter.sport === sport}
-          onPress={() => onChange({ ...filter, sport })}
-        />
-      ))}
+      <SportChips value={filter.sport} onChange={(sport) => onChange({ ...filter, sport })} />
     </ChipRow>
   );
 }

@@ -2,20 +2,18 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Download from 'lucide-react-native/icons/download';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/state/Notice';
 import { showErrorToast } from '../../components/state/toast';
 import { Text } from '../../components/Text';
-import { useAccount } from '../../data/accountContext';
 import { useArchiveExport } from '../../data/hooks/files';
+import { useLocalSummaries } from '../../data/hooks/localSessions';
 import { spacing } from '../../theme/metrics';
 
 export function ExportCard() {
   const { t } = useTranslation();
-  const { localSessions } = useAccount();
-  const localCount = useStore(localSessions.store, ({ sessions }) => sessions.length);
+  const localCount = useLocalSummaries().length;
   // A toast also reaches a user who left the screen during a long download.
   const { startExport, isPending } = useArchiveExport({ onError: showErrorToast });
   return (

@@ -10,17 +10,20 @@ import { useFileImport } from '../../data/hooks/files';
 import { useQueuedWrites } from '../../data/hooks/writes';
 import { formatNumber } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
+import { sumField } from '../../track/sumField';
 
 export function ImportProgressCard({ summaries }) {
   const { t } = useTranslation();
   const unitFormat = useUnitFormat();
   const { phase, fraction, fileName, isWaitingForUploads } = useFileImport();
   const uploadCount = useQueuedWrites(isPendingUpload).length;
-  const sumTotal = (key) => summaries.reduce((sum, summary) => sum + summary[key], 0);
   const stats = [
     { label: t('files.report.sessions'), value: formatNumber(summaries.length) },
-    unitFormat.getDistanceStat(sumTotal('distanceM'), 1),
-    { label: t('files.report.hours'), value: formatNumber(sumTotal('movingTimeS') / 3600, 1) },
+    unitFormat.getDistanceStat(sumField(summaries, 'distanceM'), 1),
+    {
+      label: t('files.report.hours'),
+      value: formatNumber(sumField(summaries, 'movingTimeS') / 3600, 1),
+    },
   ];
 
   return (

@@ -64,7 +64,7 @@ function FailedRow({ result: { fileName, code, value } }) {
   );
 }
 
-function RouteRow({ result: { fileName, route, routeId }, onSaveRoute }) {
+function RouteResultRow({ result: { fileName, route, routeId }, onSaveRoute }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const distance = useUnitFormat().formatDistanceWithUnit(route.distanceM, 1);
@@ -91,7 +91,12 @@ function RouteRow({ result: { fileName, route, routeId }, onSaveRoute }) {
   );
 }
 
-const ROWS = { imported: ImportedRow, duplicate: DuplicateRow, failed: FailedRow, route: RouteRow };
+const ROWS = {
+  imported: ImportedRow,
+  duplicate: DuplicateRow,
+  failed: FailedRow,
+  route: RouteResultRow,
+};
 
 export function ResultRow({ result, onSaveRoute }) {
   const KindRow = ROWS[result.kind];

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import { useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { useOpenPane } from '../../components/page/useOpenPane';
 import { EmptyState } from '../../components/state/EmptyState';
 import { Skeleton } from '../../components/state/Skeleton';
 import { useNotifications } from '../../data/hooks/notifications';
@@ -16,7 +16,7 @@ import { useUnreadIds } from './useUnreadIds';
 
 export function NotificationsScreen() {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPane = useOpenPane();
   const platform = usePlatform();
   const openLink = useContext(OpenLinkContext);
   const query = useNotifications();
@@ -27,7 +27,7 @@ export function NotificationsScreen() {
   }, [platform]);
 
   function openEvents() {
-    navigation.navigate('Tabs', { screen: 'Explore', params: { pane: 'events' } }, { pop: true });
+    openPane('Explore', 'events');
   }
 
   return (

@@ -9,7 +9,7 @@ function showBillingError(error, storeErrorKey) {
   else showToast(i18n.t(storeErrorKey), 'error');
 }
 
-/** `mutate` takes a product ID. A cancelled purchase shows nothing. */
+/** `mutate` takes a product ID. A canceled purchase shows nothing. */
 export function usePurchase() {
   return useBillingMutation((billing, productId) => billing.purchase(productId), {
     onSuccess(outcome) {

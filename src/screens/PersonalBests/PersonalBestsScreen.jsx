@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
-import { SegmentedControl } from '../../components/SegmentedControl';
+import { SportSwitch } from '../../components/SportFilters';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -60,13 +60,7 @@ export function PersonalBestsScreen({ navigation }) {
   return (
     <Screen tone="dark">
       <ScreenHeader>
-        <SegmentedControl
-          isCompact
-          label={t('common.sport')}
-          options={SPORTS.map((value) => ({ value, title: t(`common.sports.${value}`) }))}
-          value={sport}
-          onChange={setChosenSport}
-        />
+        <SportSwitch sports={SPORTS} value={sport} onChange={setChosenSport} />
       </ScreenHeader>
       <ScrollContent gap={spacing.md} onRefresh={query.refetch}>
         <Text

@@ -3,16 +3,12 @@ import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
 import { DateTimeField } from '../../components/form/DateTimeField';
+import { EditorScreen } from '../../components/form/EditorScreen';
 import { FormField } from '../../components/form/FormField';
-import { UnsavedChangesGuard } from '../../components/form/UnsavedChangesGuard';
 import { useSubmit } from '../../components/form/useSubmit';
-import { Screen } from '../../components/page/Screen';
-import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { SectionHeader } from '../../components/SectionHeader';
-import { ErrorNotice, Notice } from '../../components/state/Notice';
+import { Notice } from '../../components/state/Notice';
 import { showToast } from '../../components/state/toast';
 import { getTextRules } from '../../data/api/fieldRules';
 import { useNow } from '../../data/hooks/clock';
@@ -55,7 +51,7 @@ function PlanForm({ plan, defaultValues }) {
   const form = useForm({ defaultValues });
   const [sport, startAt] = form.watch(['sport', 'startAt']);
 
-  const { submit, error, isSubmitting } = useSubmit(form, async (values) => {
+  const submission = useSubmit(form, async (values) => {
     // iOS drops a notification that is scheduled before the user has allowed them.
     const isReminderBlocked =
       getReminderTime(values.startAt) > now &&
@@ -66,48 +62,39 @@ function PlanForm({ plan, defaultValues }) {
   });
 
   return (
-    <Screen
-      footer={
-        <>
-          <ErrorNotice error={error} />
-          <Button title={t('plans.editor.save')} isLoading={isSubmitting} onPress={submit} />
-        </>
-      }
+    <EditorScreen
+      title={t(plan ? 'plans.editor.editTitle' : `plans.editor.createTitles.${sport}`)}
+      submitTitle={t('plans.editor.save')}
+      control={form.control}
+      submission={submission}
     >
-      <ScreenHeader
-        isModal
-        title={t(plan ? 'plans.editor.editTitle' : `plans.editor.createTitles.${sport}`)}
+      <EffortFields form={form} schemaName="PlannedRunInput" />
+      <FormField
+        as={RouteField}
+        control={form.control}
+        name="routeId"
+        onSelect={(route) => applyRouteEffort(form, route)}
       />
-      <ScrollContent>
-        <EffortFields form={form} schemaName="PlannedRunInput" />
-        <FormField
-          as={RouteField}
-          control={form.control}
-          name="routeId"
-          onSelect={(route) => applyRouteEffort(form, route)}
-        />
-        <FormField
-          control={form.control}
-          name="title"
-          rules={getTextRules('PlannedRunInput', 'title')}
-          label={t('plans.editor.title')}
-          placeholder={t('plans.editor.titlePlaceholder')}
-          returnKeyType="done"
-        />
-        <SectionHeader title={t('plans.editor.when')} />
-        <FormField
-          as={DateTimeField}
-          control={form.control}
-          name="startAt"
-          rules={{
-            validate: (value) => validateStart(value, { now, storedStartAt: plan?.startAt }),
-          }}
-          minimumDate={now}
-        />
-        <ReminderNotice startAt={startAt} now={now} />
-      </ScrollContent>
-      <UnsavedChangesGuard control={form.control} />
-    </Screen>
+      <FormField
+        control={form.control}
+        name="title"
+        rules={getTextRules('PlannedRunInput', 'title')}
+        label={t('plans.editor.title')}
+        placeholder={t('plans.editor.titlePlaceholder')}
+        returnKeyType="done"
+      />
+      <SectionHeader title={t('plans.editor.when')} />
+      <FormField
+        as={DateTimeField}
+        control={form.control}
+        name="startAt"
+        rules={{
+          validate: (value) => validateStart(value, { now, storedStartAt: plan?.startAt }),
+        }}
+        minimumDate={now}
+      />
+      <ReminderNotice startAt={startAt} now={now} />
+    </EditorScreen>
   );
 }
 

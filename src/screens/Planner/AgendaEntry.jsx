@@ -8,11 +8,11 @@ import { IconButton } from '../../components/IconButton';
 import { Tag } from '../../components/Tag';
 import { getRecordParams } from '../../data/plans/planView';
 import { formatTime } from '../../format/dates';
+import { formatLaterMonth } from '../../format/events';
 import { formatPlanTargets, getPlanTitle } from '../../format/plans';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { EventRow } from '../Events/EventRow';
-import { formatLaterMonth } from '../Events/eventText';
 
 const STATUS_TAGS = {
   upcoming: { color: 'accent' },

@@ -1,11 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
-import { EmptyState } from '../../components/state/EmptyState';
-import { QueryView } from '../../components/state/QueryView';
+import { QueryFallback } from '../../components/state/QueryFallback';
 import { Skeleton } from '../../components/state/Skeleton';
 import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { usePlan } from '../../data/hooks/plans';
@@ -16,7 +13,6 @@ import { usePlan } from '../../data/hooks/plans';
  */
 export function PlanLoader({ planId, isRetained = false, children }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const query = usePlan(planId);
   const plan = useRetainedValue(query.data, isRetained && !query.data);
   if (plan) return children(plan);
@@ -24,18 +20,13 @@ export function PlanLoader({ planId, isRetained = false, children }) {
   return (
     <Screen>
       <ScreenHeader />
-      <ScrollContent>
-        <QueryView query={query} skeleton={<Skeleton height={112} count={3} />}>
-          {() => (
-            <EmptyState
-              icon={CalendarX}
-              title={t('plans.missing.title')}
-              message={t('plans.missing.message')}
-              action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
-            />
-          )}
-        </QueryView>
-      </ScrollContent>
+      <QueryFallback
+        query={query}
+        skeleton={<Skeleton height={112} count={3} />}
+        icon={CalendarX}
+        title={t('plans.missing.title')}
+        message={t('plans.missing.message')}
+      />
     </Screen>
   );
 }

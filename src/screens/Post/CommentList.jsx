@@ -14,7 +14,7 @@ import { useContentMenu } from './useContentMenu';
 
 const MAX_SKELETON_COUNT = 4;
 
-/** Takes the place of the comments that are not loaded, which are always the earliest. */
+/** Replaces the comments that are not loaded, which are always the earliest. */
 function EarlierComments({ query, count }) {
   const { t } = useTranslation();
   const loadComments = () => (query.data ? query.fetchNextPage() : query.refetch());

@@ -2,21 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { ListRow } from '../../components/ListRow';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
 import { Notice } from '../../components/state/Notice';
-import { useAccount, useServices } from '../../data/accountContext';
+import { useServices } from '../../data/accountContext';
+import { useLocalSummaries } from '../../data/hooks/localSessions';
 import { useMe } from '../../data/hooks/profile';
 import { useRecorderState } from '../../data/hooks/recorder';
+import { isRecorderActive } from '../../recording/recorderState';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { auth } = useServices();
   const { email } = useMe();
-  const unsentCount = useStore(useAccount().localSessions.store, ({ sessions }) => sessions.length);
-  const isRecording = useRecorderState(({ status }) => ['recording', 'paused'].includes(status));
+  const unsentCount = useLocalSummaries().length;
+  const isRecording = useRecorderState(isRecorderActive);
   const [isConfirming, setIsConfirming] = useState(false);
   const sheetProps = { isOpen: isConfirming, onClose: () => setIsConfirming(false) };
 

@@ -3,15 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { SessionSkeleton } from '../../components/session/SessionSkeleton';
-import { EmptyState } from '../../components/state/EmptyState';
-import { QueryView } from '../../components/state/QueryView';
+import { QueryFallback } from '../../components/state/QueryFallback';
 import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { useRoute } from '../../data/hooks/routes';
 import { RouteContent } from './RouteContent';
 
-export function RouteDetailScreen({ navigation, route: { params } }) {
+export function RouteDetailScreen({ route: { params } }) {
   const { t } = useTranslation();
   const query = useRoute(params.routeId);
   const [isDeleting, setIsDeleting] = useState(false);
@@ -24,18 +22,13 @@ export function RouteDetailScreen({ navigation, route: { params } }) {
   return (
     <Screen tone="dark">
       <ScreenHeader />
-      <ScrollContent>
-        <QueryView query={query} skeleton={<SessionSkeleton />}>
-          {() => (
-            <EmptyState
-              icon={RouteOff}
-              title={t('routes.detail.missingTitle')}
-              message={t('routes.detail.missingMessage')}
-              action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
-            />
-          )}
-        </QueryView>
-      </ScrollContent>
+      <QueryFallback
+        query={query}
+        skeleton={<SessionSkeleton />}
+        icon={RouteOff}
+        title={t('routes.detail.missingTitle')}
+        message={t('routes.detail.missingMessage')}
+      />
     </Screen>
   );
 }

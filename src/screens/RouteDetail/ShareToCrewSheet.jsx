@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import Users from 'lucide-react-native/icons/users';
 import { useRef } from 'react';
@@ -6,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { CrewEmblem } from '../../components/CrewEmblem';
+import { useOpenPane } from '../../components/page/useOpenPane';
 import { Sheet } from '../../components/sheet/Sheet';
 import { EmptyState } from '../../components/state/EmptyState';
 import { ErrorNotice } from '../../components/state/Notice';
@@ -14,6 +14,7 @@ import { Skeleton } from '../../components/state/Skeleton';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useOwnCrews } from '../../data/hooks/crews';
 import { useRouteActions } from '../../data/hooks/routes';
+import { formatMemberCount } from '../../format/crews';
 import { joinDetails } from '../../format/text';
 
 function CrewToggle({ route, crew }) {
@@ -29,7 +30,7 @@ function CrewToggle({ route, crew }) {
         leading={<CrewEmblem crew={crew} size={44} />}
         title={crew.name}
         subtitle={joinDetails(
-          t('crews.memberCount', { count: crew.memberCount }),
+          formatMemberCount(crew),
           crew.isPublic && t('routes.share.publicCrew'),
         )}
         value={mutation.isPending ? mutation.variables : isShared}
@@ -64,7 +65,7 @@ function CrewToggles({ route, onFindCrew }) {
 
 export function ShareToCrewSheet({ route, isOpen, onClose }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPane = useOpenPane();
   // iOS cannot change screens beneath an open sheet.
   const opensCrewsRef = useRef(false);
 
@@ -75,7 +76,7 @@ export function ShareToCrewSheet({ route, isOpen, onClose }) {
 
   function handleClosed() {
     if (!opensCrewsRef.current) return;
-    navigation.navigate('Tabs', { screen: 'Explore', params: { pane: 'crews' } }, { pop: true });
+    openPane('Explore', 'crews');
   }
 
   return (

@@ -3,10 +3,8 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { SessionSkeleton } from '../../components/session/SessionSkeleton';
-import { EmptyState } from '../../components/state/EmptyState';
-import { QueryView } from '../../components/state/QueryView';
+import { QueryFallback } from '../../components/state/QueryFallback';
 import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { useAccount } from '../../data/accountContext';
 import { useSession } from '../../data/hooks/sessions';
@@ -40,18 +38,13 @@ export function SessionSummaryScreen({ navigation, route }) {
   return (
     <Screen tone="dark">
       <ScreenHeader />
-      <ScrollContent>
-        <QueryView query={query} skeleton={<SessionSkeleton />}>
-          {() => (
-            <EmptyState
-              icon={Trash}
-              title={t('summary.missing.title')}
-              message={t('summary.missing.message')}
-              action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
-            />
-          )}
-        </QueryView>
-      </ScrollContent>
+      <QueryFallback
+        query={query}
+        skeleton={<SessionSkeleton />}
+        icon={Trash}
+        title={t('summary.missing.title')}
+        message={t('summary.missing.message')}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { useContentInsets } from '../../components/page/Screen';
 import { mapColors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 
-/** Takes the place of the map when the whole track is inside a privacy zone. */
+/** Replaces the map when the whole track is inside a privacy zone. */
 export function HiddenMapHero() {
   const { top } = useContentInsets();
   return (

@@ -2,15 +2,13 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
-import { ScrollContent } from '../../components/page/ScrollContent';
 import { SessionSkeleton } from '../../components/session/SessionSkeleton';
-import { EmptyState } from '../../components/state/EmptyState';
-import { QueryView } from '../../components/state/QueryView';
+import { QueryFallback } from '../../components/state/QueryFallback';
 import { useSharedSession } from '../../data/hooks/privacy';
 import { useSafetyMenu } from '../Safety/useSafetyMenu';
 import { SharedSessionContent } from './SharedSessionContent';
 
-export function SharedSessionScreen({ navigation, route }) {
+export function SharedSessionScreen({ route }) {
   const { t } = useTranslation();
   const query = useSharedSession(route.params.sessionId);
   const safetyMenu = useSafetyMenu(query.data?.owner, 'overlay');
@@ -26,18 +24,13 @@ export function SharedSessionScreen({ navigation, route }) {
       ) : (
         <>
           <ScreenHeader />
-          <ScrollContent>
-            <QueryView query={query} skeleton={<SessionSkeleton />}>
-              {() => (
-                <EmptyState
-                  icon={EyeOff}
-                  title={t('privacy.session.missingTitle')}
-                  message={t('privacy.session.missingMessage')}
-                  action={{ title: t('common.done'), onPress: () => navigation.goBack() }}
-                />
-              )}
-            </QueryView>
-          </ScrollContent>
+          <QueryFallback
+            query={query}
+            skeleton={<SessionSkeleton />}
+            icon={EyeOff}
+            title={t('privacy.session.missingTitle')}
+            message={t('privacy.session.missingMessage')}
+          />
         </>
       )}
       {safetyMenu.sheets}

@@ -36,7 +36,7 @@ function SignalArtwork({ icon: Icon, size }) {
   );
 }
 
-/** Takes the map's place while there is no position, with the reason and its remedy. */
+/** Replaces the map while there is no position, with the reason and its remedy. */
 export function LocationPlaceholder({ permission, style }) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();

@@ -1,4 +1,4 @@
-import { formatLaterMonth, formatNextGroupRun } from './eventText';
+import { formatLaterMonth, formatNextGroupRun } from './events';
 
 const FRIDAY_EVENING = new Date('2027-01-08T18:00');
 

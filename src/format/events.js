@@ -1,16 +1,14 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
-import { getMeetingPoint } from '../../data/events';
-import { formatDate } from '../../format/dates';
-import { i18n } from '../../i18n/i18n';
-import { getDistanceM } from '../../track/geometry';
+import { i18n } from '../i18n/i18n';
+import { getDistanceM } from '../track/geometry';
+import { DAYS_PER_WEEK, formatDate } from './dates';
 
-const DAYS_PER_WEEK = 7;
 const SHORTEST_MONTH_DAYS = 28;
 
 /** `0.8 km away`, or null without a `position`. */
-export function formatDistanceAway(event, position, unitFormat) {
+export function formatDistanceAway(meetingPoint, position, unitFormat) {
   if (!position) return null;
-  const distanceM = getDistanceM(position, getMeetingPoint(event));
+  const distanceM = getDistanceM(position, meetingPoint);
   return i18n.t('events.away', { distance: unitFormat.formatDistanceWithUnit(distanceM, 1) });
 }
 
