@@ -4,6 +4,7 @@ package faults_test
 
 import (
 	"net/http"
+	"strings"
 	"syscall"
 	"testing"
 	"time"
@@ -50,6 +51,11 @@ func TestMessagesResumeAfterRedisRestart(t *testing.T) {
 		_, _, err := socket.ReadMessage()
 		require.True(t, websocket.IsCloseError(err, websocket.CloseServiceRestart), err)
 	}
+	// After many failed dials, go-redis can restore the subscription a second before its pool.
+	waitUntil(t, "both instances reach Redis", func() bool {
+		first, second := ana.send(t.Context(), healthRequest), ana.send(t.Context(), healthRequest)
+		return strings.Contains(first.body, `"ok"`) && strings.Contains(second.body, `"ok"`)
+	})
 	sockets = ana.connectToEachInstance()
 	ana.requireSuccess(request{method: http.MethodDelete, path: "/plans/" + uuid.NewString()})
 	for _, socket := range sockets {

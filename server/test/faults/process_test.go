@@ -19,7 +19,7 @@ import (
 
 const (
 	// waitTimeout is long because it only bounds a failing test.
-	waitTimeout  = 2 * time.Minute
+	waitTimeout  = 4 * time.Minute
 	pollInterval = 20 * time.Millisecond
 	logTailBytes = 4000
 )
