@@ -7,11 +7,11 @@ import { TextButton } from './TextButton';
 export function SectionHeader({ title, note, action }) {
   return (
     <Row isSpread>
-      <Text role="heading" variant="section">
+      <Text role="heading" variant="section" style={!note && styles.shrinking}>
         {title}
       </Text>
       {Boolean(note) && (
-        <Text variant="caption" color="muted" align="right" isTabular style={styles.note}>
+        <Text variant="caption" color="muted" align="right" isTabular style={styles.shrinking}>
           {note}
         </Text>
       )}
@@ -20,4 +20,5 @@ export function SectionHeader({ title, note, action }) {
   );
 }
 
-const styles = StyleSheet.create({ note: { flexShrink: 1 } });
+// Only one text shrinks: Yoga has no minimum content width, and would split a one-word title.
+const styles = StyleSheet.create({ shrinking: { flexShrink: 1 } });

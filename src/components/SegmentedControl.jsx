@@ -43,7 +43,13 @@ export function SegmentedControl({
       >
         <View style={[styles.pill, isCompact && styles.compactPill, isSelected && styles.selected]}>
           {option.icon && <option.icon size={16} color={palette[color]} />}
-          <Text variant="label" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+          <Text
+            variant="label"
+            color={color}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            style={styles.title}
+          >
             {option.title}
           </Text>
         </View>
@@ -74,6 +80,7 @@ const useStyles = createStylesHook((palette) => ({
     gap: 5,
     borderRadius: radii.full,
   },
+  title: { flexShrink: 1 },
   compactPill: { paddingHorizontal: 14 },
   selected: { backgroundColor: palette.selected, ...shadows.raised },
 }));

@@ -10,7 +10,7 @@ export function TextButton({ title, icon: Icon, color = 'accent', style, ...touc
   return (
     <Touchable style={[styles.button, style]} {...touchableProps}>
       {Icon && <Icon size={16} strokeWidth={2.5} color={palette[color]} />}
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} style={styles.title}>
         {title}
       </Text>
     </Touchable>
@@ -26,4 +26,5 @@ const styles = StyleSheet.create({
     minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
   },
+  title: { flexShrink: 1 },
 });

@@ -25,7 +25,7 @@ function DistanceProgress({ goal, session }) {
         <Text variant="title">
           {t('goals.summary.share', { percent: getPercent(session.distanceM, distanceTargetM) })}
         </Text>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.caption}>
           {t('goals.summary.caption')}
         </Text>
       </Row>
@@ -89,5 +89,6 @@ export function SessionGoalCard({ session }) {
 const styles = StyleSheet.create({
   card: { gap: 10 },
   share: { alignItems: 'baseline' },
+  caption: { flexShrink: 1 },
   status: { flexWrap: 'wrap', rowGap: spacing.xs },
 });

@@ -38,4 +38,4 @@ export function WeekHeader({ week }) {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({ header: { flexWrap: 'wrap', paddingTop: spacing.sm } });

@@ -62,5 +62,5 @@ export function BestCard({ best, isLatest }) {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: spacing.xl },
   texts: { flex: 1 },
-  labelRow: { minHeight: 24 },
+  labelRow: { flexWrap: 'wrap', alignContent: 'center', minHeight: 24 },
 });

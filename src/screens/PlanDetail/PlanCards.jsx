@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
@@ -22,7 +23,7 @@ export function TargetCard({ plan: { sport, targetDistanceM, targetPaceSPerKm } 
 
   return (
     <Card tone="dark" gradient={{ from: colors.navy, to: colors.charcoal }}>
-      <Row isSpread>
+      <Row isSpread style={styles.heading}>
         <Text role="heading" variant="button">
           {t('plans.detail.targets')}
         </Text>
@@ -43,7 +44,7 @@ export function ResultCard({ plan }) {
 
   return (
     <Card>
-      <Row isSpread>
+      <Row isSpread style={styles.heading}>
         <Text role="heading" variant="button">
           {t('plans.detail.result')}
         </Text>
@@ -65,3 +66,5 @@ export function ResultCard({ plan }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexWrap: 'wrap' } });

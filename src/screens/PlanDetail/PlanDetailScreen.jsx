@@ -4,7 +4,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -64,7 +64,7 @@ function PlanDetail({ plan, onDeleteStart }) {
       </ScreenHeader>
       <ScrollContent gap={spacing.md}>
         <View>
-          <Row isSpread>
+          <Row isSpread style={styles.heading}>
             <Text variant="overline" color="accent">
               {joinDetails(formatDay(plan.startAt, now), formatTime(plan.startAt))}
             </Text>
@@ -101,3 +101,5 @@ export function PlanDetailScreen({ route }) {
     </PlanLoader>
   );
 }
+
+const styles = StyleSheet.create({ heading: { flexWrap: 'wrap' } });
