@@ -38,6 +38,7 @@ export function SavedRouteCard({ route }) {
               polylines={[route.polyline]}
               sport={route.sport}
               padding={MAP_PADDING}
+              isThumbnail
               style={StyleSheet.absoluteFill}
             />
           </View>
