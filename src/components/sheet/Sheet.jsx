@@ -1,8 +1,10 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   useWindowDimensions,
@@ -27,8 +29,21 @@ const EXIT_DURATION_MS = 200;
 const DISMISS_DISTANCE = 90;
 const DISMISS_VELOCITY = 900;
 const SHEET_SPRING = { ...SPRING, overshootClamping: true };
+// iOS dismisses a modal asynchronously, and refuses to present another until it calls `onDismiss`.
+const PHASE_AFTER_EXIT = Platform.OS === 'ios' ? 'dismissing' : 'closed';
 
-function SheetModal({ isOpen, onClose, onClosed, title, message, isScrollable, footer, children }) {
+function SheetModal({
+  isOpen,
+  isPresented,
+  onClose,
+  onExited,
+  onDismiss,
+  title,
+  message,
+  isScrollable,
+  footer,
+  children,
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +51,7 @@ function SheetModal({ isOpen, onClose, onClosed, title, message, isScrollable, f
   const offset = useSharedValue(hiddenOffset);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
   const fadeStyle = useAnimatedStyle(() => ({ opacity: 1 - offset.get() / hiddenOffset }));
-  const notifyClosed = useEffectEvent(onClosed);
+  const notifyExited = useEffectEvent(onExited);
 
   useEffect(() => {
     if (isOpen) {
@@ -44,7 +59,7 @@ function SheetModal({ isOpen, onClose, onClosed, title, message, isScrollable, f
       return undefined;
     }
     offset.set(withTiming(hiddenOffset, { duration: EXIT_DURATION_MS }));
-    const timer = setTimeout(() => notifyClosed(), EXIT_DURATION_MS);
+    const timer = setTimeout(() => notifyExited(), EXIT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [isOpen, hiddenOffset, offset]);
 
@@ -60,10 +75,16 @@ function SheetModal({ isOpen, onClose, onClosed, title, message, isScrollable, f
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      visible={isPresented}
       aria-label={title}
+      onDismiss={onDismiss}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView style={styles.fill}>
+      <GestureHandlerRootView
+        collapsable={false}
+        onAccessibilityEscape={() => onClose()}
+        style={styles.fill}
+      >
         <Animated.View style={[styles.scrim, fadeStyle]}>
           <Pressable
             role="button"
@@ -124,19 +145,29 @@ export function Sheet({ isOpen, onClose, onClosed, isScrollable = true, ...conte
   // The owner usually clears the sheet's subject on close, while it is still sliding out.
   const shownContent = useRetainedValue(content, !isOpen);
   const notifyClosed = useEffectEvent(() => onClosed?.());
+  const requestClose = useEffectEvent(onClose);
+  const navigation = useContext(NavigationContext);
+
+  // A modal stays above every screen, including one that a link or a notification opens.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    return navigation?.addListener('blur', () => requestClose());
+  }, [isOpen, navigation]);
 
   useEffect(() => {
     if (phase === 'closed') notifyClosed();
   }, [phase]);
 
   if (isOpen && phase !== 'shown') setPhase('shown');
-  if (phase !== 'shown') return null;
+  if (phase === 'unopened' || phase === 'closed') return null;
   return (
     <SheetModal
       isOpen={isOpen}
+      isPresented={phase === 'shown'}
       isScrollable={isScrollable}
       onClose={onClose}
-      onClosed={() => setPhase('closed')}
+      onExited={() => setPhase(PHASE_AFTER_EXIT)}
+      onDismiss={() => setPhase('closed')}
       {...shownContent}
     />
   );
