@@ -8,7 +8,7 @@ import { LaunchView } from './components/state/LaunchView';
 import { ToastHost } from './components/state/toast';
 import { AccountContext, ServicesContext, useServices } from './data/accountContext';
 import { createServices } from './data/services';
-import { watchDeepLinks } from './navigation/deepLinks';
+import { useInitialLink, watchDeepLinks } from './navigation/deepLinks';
 import { SignedInNavigator } from './navigation/SignedInNavigator';
 import { SignedOutNavigator } from './navigation/SignedOutNavigator';
 import { PlatformContext } from './platformContext';
@@ -45,6 +45,7 @@ function AppContent({ linkStore }) {
 /** @param {{ platform: import('./platform/types').Platform }} props */
 export function App({ platform }) {
   const { services, linkStore } = getRuntime(platform);
+  useInitialLink(linkStore);
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>

@@ -4,6 +4,9 @@ import { ErrorBoundary } from '../components/state/ErrorBoundary';
 
 const Stack = createNativeStackNavigator();
 
+// From iOS 26 a swipe anywhere goes back by default, which competes with sliders, charts and maps.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // A native modal would hide toasts, so modal screens are pushed and only animate like one.
 const MODAL_OPTIONS = { animation: 'slide_from_bottom', animationDuration: 280 };
 
@@ -15,7 +18,7 @@ export function renderInErrorBoundary({ children }) {
 export function RootStack({ screens, children }) {
   return (
     <NavigationContainer theme={DarkTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderInErrorBoundary}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderInErrorBoundary}>
         {Object.entries(screens).map(([name, { component, isModal }]) => (
           <Stack.Screen
             key={name}

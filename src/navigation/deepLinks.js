@@ -37,10 +37,19 @@ export function watchDeepLinks(platform) {
     if (route) linkStore.setState({ route });
   }
 
-  Linking.getInitialURL().then(openLink);
   Linking.addEventListener('url', ({ url }) => openLink(url));
   platform.notifications.onOpen(openLink);
   return linkStore;
+}
+
+/**
+ * Opens the link that mounted the app. Android reports it as the initial URL of each new activity,
+ * also when a recording has kept the process alive.
+ */
+export function useInitialLink(linkStore) {
+  useEffect(() => {
+    Linking.getInitialURL().then(linkStore.getState().openLink);
+  }, [linkStore]);
 }
 
 export function DeepLinkOpener({ linkStore }) {
