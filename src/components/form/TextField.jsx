@@ -49,6 +49,8 @@ export function TextField({
           selectionColor={palette.accentGraphic}
           keyboardAppearance={palette.tone}
           maxFontSizeMultiplier={1.6}
+          // iOS scrolls a multiline input above the keyboard only if it does not scroll itself.
+          scrollEnabled={false}
           onChangeText={onChange}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

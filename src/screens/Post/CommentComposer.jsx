@@ -39,6 +39,7 @@ export function CommentComposer({ postId, onSend }) {
         label={t('feed.comments.placeholder')}
         isLabelHidden
         multiline
+        scrollEnabled
         boxStyle={styles.box}
         inputStyle={styles.input}
         trailing={
