@@ -31,7 +31,8 @@ export function ChartSlider({
       <View
         accessible
         collapsable={false}
-        role="slider"
+        // iOS maps `role="slider"` to no trait, so VoiceOver could not adjust it.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuetext={valueText}
         accessibilityActions={ACCESSIBILITY_ACTIONS}

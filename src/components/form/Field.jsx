@@ -2,10 +2,12 @@ import { View } from 'react-native';
 import { radii, spacing } from '../../theme/metrics';
 import { createStylesHook } from '../../theme/tone';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** The `label` above a form control, and its `error` or `hint` beneath. */
 export function Field({ label, error, hint, style, children }) {
   const styles = useFieldStyles();
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {Boolean(label) && (

@@ -38,7 +38,8 @@ export function ValueSlider({ label, value, valueText, unit, minimum, maximum, s
         />
       </Row>
       <Slider
-        aria-label={label}
+        // Only core components translate `aria-label` to this native prop.
+        accessibilityLabel={label}
         value={value}
         minimumValue={minimum}
         maximumValue={maximum}

@@ -5,15 +5,18 @@ import { radii, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/tone';
 import { Text } from '../Text';
 import { TextButton } from '../TextButton';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** An inline message. `color` is `accent`, `success`, `warning` or `danger`. */
 export function Notice({ icon: Icon = CircleAlert, color = 'warning', message, action, style }) {
   const palette = usePalette();
+  const isAlert = color === 'danger';
+  useAnnouncement(isAlert && message);
   return (
     <View style={[styles.notice, { backgroundColor: palette[`${color}Fill`] }, style]}>
       <Icon size={18} color={palette[color]} />
       <Text
-        role={color === 'danger' ? 'alert' : undefined}
+        role={isAlert ? 'alert' : undefined}
         variant="captionStrong"
         color={color}
         style={styles.message}

@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
+import { useAnnouncement } from '../../../components/useAnnouncement';
 import { useRecorderState } from '../../../data/hooks/recorder';
 import { useUnitFormat } from '../../../format/useUnitFormat';
 import { colors, palettes } from '../../../theme/colors';
@@ -38,6 +39,7 @@ export function RouteGuidance({ route, coordinates }) {
   const isOffRoute = status === 'offRoute';
   const distanceM =
     status === 'approaching' ? getDistanceM(points.at(-1), coordinates[0]) : remainingM;
+  useAnnouncement(isOffRoute && t('routes.follow.offRoute'));
 
   return (
     <Row style={[styles.pill, { backgroundColor }]}>
