@@ -64,10 +64,6 @@ CREATE TABLE comments (
 CREATE INDEX comments_post_id_idx ON comments (post_id, created_at DESC, id DESC) INCLUDE (user_id);
 CREATE INDEX comments_user_id_idx ON comments (user_id);
 
--- Every counted cheer and comment is checked against the few accounts that await their purge.
-CREATE INDEX users_deleted_idx ON users (id) WHERE deletion_requested_at IS NOT NULL;
-
 -- +goose Down
-DROP INDEX users_deleted_idx;
 DROP TABLE comments, cheers, post_crews, posts;
 DROP FUNCTION index_new_post, index_member_posts CASCADE;

@@ -31,8 +31,8 @@ func (s *Service) OnDeletion(hooks ...DeletionHook) {
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID) error {
 	for {
 		err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error { return s.markDeleted(tx, userID) })
-		// The hooks lock events before crews, and other requests do the reverse. PostgreSQL resolves
-		// such a deadlock by aborting one side, and this side repeats until ctx ends.
+		// The hooks also change rows that other users' transactions change, such as notifications.
+		// PostgreSQL resolves a deadlock by aborting one side, and this side repeats until ctx ends.
 		if pgErr, ok := errors.AsType[*pgconn.PgError](err); !ok || pgErr.Code != deadlockSQLState {
 			return err
 		}

@@ -7,7 +7,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/oapi-codegen/nullable"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/media"
@@ -36,20 +35,20 @@ func (s *Service) OnProfileUpdate(hook ProfileHook) {
 
 // UpdateProfile applies update and returns the updated user.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update ProfileUpdate) (*model.User, error) {
-	var user model.User
-	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", userID).Error; err != nil {
-			return fmt.Errorf("lock user: %w", err)
-		}
-		previous := user
-		if err := s.applyUpdate(tx, &user, update); err != nil {
+	var user *model.User
+	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) (err error) {
+		if user, err = database.LockActiveUser(tx, userID); err != nil {
 			return err
 		}
-		if err := tx.Save(&user).Error; err != nil {
+		previous := *user
+		if err := s.applyUpdate(tx, user, update); err != nil {
+			return err
+		}
+		if err := tx.Save(user).Error; err != nil {
 			return fmt.Errorf("update user: %w", err)
 		}
 		for _, hook := range s.profileHooks {
-			if err := hook(tx, &previous, &user); err != nil {
+			if err := hook(tx, &previous, user); err != nil {
 				return err
 			}
 		}
@@ -58,7 +57,7 @@ func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update Pr
 	if err != nil {
 		return nil, err
 	}
-	return &user, nil
+	return user, nil
 }
 
 func (s *Service) applyUpdate(tx *gorm.DB, user *model.User, update ProfileUpdate) error {

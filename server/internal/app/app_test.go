@@ -68,10 +68,7 @@ func TestShutdownFinishesRequestInProgress(t *testing.T) {
 	var group sync.WaitGroup
 	var status int
 	group.Go(func() { status = ana.Patch("/me", apitest.JSON{"units": "mi"}).Status })
-	waitUntil(t, func() bool {
-		query := "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'"
-		return server.DB.Exec(query).RowsAffected > 0
-	})
+	server.WaitForBlockedQuery()
 	group.Go(server.Stop)
 	waitUntil(t, func() bool {
 		conn, err := new(net.Dialer).DialContext(t.Context(), "tcp", strings.TrimPrefix(server.URL, "http://"))

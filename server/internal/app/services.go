@@ -75,8 +75,10 @@ func (a *App) buildServices() api.Services {
 	s.Privacy.OnBlockChange(s.Feed.HandleBlockChange)
 	s.Reports.RegisterSubject(model.ReportPost, feed.FindReportedPost)
 	s.Reports.RegisterSubject(model.ReportComment, feed.FindReportedComment)
-	// Leaving the crews comes last, because the other hooks read the user's memberships.
-	s.Accounts.OnDeletion(s.Feed.HandleAccountDeletion, route.HandleAccountDeletion, s.Events.HandleAccountDeletion, s.Crews.LeaveAll)
+	// Crews are locked first, in the order that database.LockUser states. They are left last, because
+	// the other hooks read the user's memberships.
+	s.Accounts.OnDeletion(crew.LockJoinedCrews,
+		s.Feed.HandleAccountDeletion, route.HandleAccountDeletion, s.Events.HandleAccountDeletion, s.Crews.LeaveAll)
 	s.Accounts.OnPurge(event.HandleAccountPurge)
 	s.Exports = &export.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Media: s.Media, Routes: s.Routes}
 	return s

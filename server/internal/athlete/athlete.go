@@ -84,7 +84,10 @@ func (s *Service) ListSessions(ctx context.Context, viewerID, athleteID uuid.UUI
 	}
 	// A cursor can be decoded, so it holds the rounded start, and the exact one is looked up by ID.
 	if page.After != nil {
-		query = query.Where("(started_at, id) < (SELECT started_at, id FROM sessions WHERE id = ? AND user_id = ?)", page.After.ID, athleteID)
+		// The fallback serves a session deleted since the previous page. It is rounded, or forged
+		// cursors could find an exact start by bisection.
+		query = query.Where("(started_at, id) < (coalesce((SELECT started_at FROM sessions WHERE id = ? AND user_id = ?), ?), ?)",
+			page.After.ID, athleteID, privacy.RoundStartTime(page.After.Time), page.After.ID)
 	}
 	var sessions []model.Session
 	if err := query.Find(&sessions).Error; err != nil {

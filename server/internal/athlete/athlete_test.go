@@ -13,6 +13,7 @@ import (
 	"paceflock/server/internal/crew/crewtest"
 	"paceflock/server/internal/cursor"
 	"paceflock/server/internal/privacy/privacytest"
+	"paceflock/server/internal/session/sessiontest"
 	"paceflock/server/internal/track"
 	"paceflock/server/internal/track/tracktest"
 )
@@ -112,6 +113,27 @@ func TestCursorPagesWithoutRevealingExactStart(t *testing.T) {
 	require.NoError(t, err)
 	assert.Equal(t, "07:00:00", page.After.Time.Format(time.TimeOnly))
 	assert.Equal(t, []float64{2000}, listDistances(listSessions(crewmate, ana, "cursor="+nextCursor)))
+}
+
+func TestPagingContinuesAfterCursorSessionIsDeleted(t *testing.T) {
+	_, ana, crewmate := setUpProfile(t)
+	firstPage := listSessions(crewmate, ana, "limit=1")
+
+	ana.Delete(sessiontest.GetPath(firstPage.Items[0].ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []float64{2000}, listDistances(listSessions(crewmate, ana, "cursor="+firstPage.NextCursor.MustGet())))
+}
+
+func TestForgedCursorsDoNotNarrowStartTime(t *testing.T) {
+	server := apitest.NewServer(t)
+	ana, ben := server.SignUp("Ana"), server.SignUp("Ben")
+	privacytest.ShareHomeRun(ana, getStart(1), oapi.SessionVisibilityPublic)
+	listBefore := func(instant time.Time) []float64 {
+		_, forged := cursor.Trim(cursor.Page{Limit: 1}, []cursor.Key{{Time: instant}, {}}, func(key cursor.Key) cursor.Key { return key })
+		return listDistances(listSessions(ben, ana, "cursor="+*forged))
+	}
+
+	assert.Equal(t, listBefore(getStart(1).Add(-time.Second)), listBefore(getStart(1).Add(time.Second)))
 }
 
 func TestBlockHidesProfilesInBothDirections(t *testing.T) {

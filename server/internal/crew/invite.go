@@ -61,7 +61,7 @@ func (s *Service) JoinByInvite(ctx context.Context, userID uuid.UUID, inviteCode
 	}
 	inviteCode = normalizeInviteCode(inviteCode)
 	return s.joinCrew(ctx, userID, func(tx *gorm.DB) (View, error) {
-		if err := lockRows(tx, "crews", "invite_code = ?", inviteCode); err != nil {
+		if err := lockCrewRows(tx, "invite_code = ?", inviteCode); err != nil {
 			return View{}, err
 		}
 		return findByInviteCode(tx, userID, inviteCode)

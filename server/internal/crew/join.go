@@ -10,7 +10,6 @@ import (
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
-	"paceflock/server/internal/privacy"
 )
 
 // These bound the size of a comparison and the fan-out of one presence update.
@@ -41,7 +40,8 @@ func (s *Service) SetPositionSharing(ctx context.Context, userID, crewID uuid.UU
 // joinCrew adds the user to the crew that lockTarget returns, unless they are already a member.
 func (s *Service) joinCrew(ctx context.Context, userID uuid.UUID, lockTarget func(*gorm.DB) (View, error)) (view View, err error) {
 	err = database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := lockUser(tx, userID); err != nil {
+		// The lock makes maxCrewsPerUser hold under concurrent requests.
+		if _, err := database.LockActiveUser(tx, userID); err != nil {
 			return err
 		}
 		if view, err = lockTarget(tx); err != nil || view.Role != RoleVisitor {
@@ -54,16 +54,6 @@ func (s *Service) joinCrew(ctx context.Context, userID uuid.UUID, lockTarget fun
 		return err
 	})
 	return view, err
-}
-
-// lockUser makes maxCrewsPerUser hold under concurrent requests, and keeps an account whose
-// deletion has just committed from gaining a membership.
-func lockUser(tx *gorm.DB, userID uuid.UUID) error {
-	if err := lockRows(tx, "users", "id = ?", userID); err != nil {
-		return err
-	}
-	_, err := privacy.FindVisibleUser(tx, userID, userID)
-	return err
 }
 
 func (s *Service) addMember(tx *gorm.DB, crew model.Crew, userID uuid.UUID) error {

@@ -66,11 +66,16 @@ func (s *Service) TransferOwnership(ctx context.Context, userID, crewID, newOwne
 	})
 }
 
+// LockJoinedCrews locks the row of each crew that the user is in.
+func LockJoinedCrews(tx *gorm.DB, userID uuid.UUID) error {
+	return lockCrewRows(tx, "id IN (?)", membership.SelectCrewIDs(userID))
+}
+
 // LeaveAll ends every membership of a user whose account is being deleted. Each crew that they own
 // passes to its earliest other member, or is deleted when it has none. tx must come from
 // database.Transact.
 func (s *Service) LeaveAll(tx *gorm.DB, userID uuid.UUID) error {
-	if err := lockRows(tx, "crews", "id IN (?)", membership.SelectCrewIDs(userID)); err != nil {
+	if err := LockJoinedCrews(tx, userID); err != nil {
 		return err
 	}
 	var crews []model.Crew

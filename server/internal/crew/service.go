@@ -3,7 +3,6 @@
 package crew
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -11,6 +10,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/presence"
@@ -84,10 +84,8 @@ func findCrew(db *gorm.DB, userID, crewID uuid.UUID, requiredRole Role) (View, e
 	var view View
 	err := selectViews(db, userID).Where("crews.is_public OR own.user_id IS NOT NULL").Take(&view, "crews.id = ?", crewID).Error
 	switch {
-	case errors.Is(err, gorm.ErrRecordNotFound):
-		return View{}, apperror.NotFound("crew")
 	case err != nil:
-		return View{}, fmt.Errorf("find crew: %w", err)
+		return View{}, database.WrapFindError(err, "crew")
 	case view.Role >= requiredRole:
 		return view, nil
 	case requiredRole == RoleOwner:
@@ -99,20 +97,20 @@ func findCrew(db *gorm.DB, userID, crewID uuid.UUID, requiredRole Role) (View, e
 
 // lockCrew is findCrew for a transaction. The lock serializes all changes of members and owner.
 func lockCrew(tx *gorm.DB, userID, crewID uuid.UUID, requiredRole Role) (View, error) {
-	if err := lockRows(tx, "crews", "id = ?", crewID); err != nil {
+	if err := lockCrewRows(tx, "id = ?", crewID); err != nil {
 		return View{}, err
 	}
 	return findCrew(tx, userID, crewID, requiredRole)
 }
 
-// lockRows is a statement of its own because a join in a locking statement sees the other tables
+// lockCrewRows is a statement of its own because a join in a locking statement sees the other tables
 // as they were before the wait.
-func lockRows(tx *gorm.DB, table, condition string, argument any) error {
+func lockCrewRows(tx *gorm.DB, condition string, argument any) error {
 	var ids []uuid.UUID
-	err := tx.Table(table).Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
+	err := tx.Table("crews").Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Where(condition, argument).Order("id").Pluck("id", &ids).Error
 	if err != nil {
-		return fmt.Errorf("lock %s: %w", table, err)
+		return fmt.Errorf("lock crews: %w", err)
 	}
 	return nil
 }

@@ -36,8 +36,13 @@ func (s *Service) Create(ctx context.Context, draft Draft) (*View, error) {
 
 	event := model.Event{ID: uuid.New(), EventDetails: draft.EventDetails, StartAt: draft.StartAt}
 	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := checkHostMembership(tx, event); err != nil {
+		if _, err := database.LockActiveUser(tx, event.HostID); err != nil {
 			return err
+		}
+		if event.CrewID != nil {
+			if err := membership.LockMember(tx, *event.CrewID, event.HostID); err != nil {
+				return err
+			}
 		}
 		if err := s.shareRoute(tx, event.HostID, model.EventDetails{}, event.EventDetails); err != nil {
 			return err
@@ -67,22 +72,4 @@ func (s *Service) normalizeDraft(draft *Draft) error {
 		return err
 	}
 	return validateStart(draft.StartAt, s.Clock.Now())
-}
-
-// checkHostMembership also keeps the host in the event's crew until tx ends.
-func checkHostMembership(tx *gorm.DB, event model.Event) error {
-	if event.CrewID == nil {
-		return nil
-	}
-	if err := tx.Exec("SELECT FROM crews WHERE id = ? FOR SHARE", event.CrewID).Error; err != nil {
-		return fmt.Errorf("lock crew: %w", err)
-	}
-	isMember, err := membership.IsMember(tx, *event.CrewID, event.HostID)
-	if err != nil {
-		return err
-	}
-	if !isMember {
-		return apperror.NotFound("crew")
-	}
-	return nil
 }

@@ -10,6 +10,7 @@ import (
 
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/clock"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/ratelimit"
@@ -35,6 +36,9 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 // lockView returns an event that the viewer may see, and prevents changes to it, to its series and
 // to its crew's members until tx ends. Every transaction of this package locks in this order.
 func (s *Service) lockView(tx *gorm.DB, viewerID, id uuid.UUID) (*View, error) {
+	if _, err := database.LockActiveUser(tx, viewerID); err != nil {
+		return nil, err
+	}
 	for _, statement := range []string{
 		"SELECT FROM crews WHERE id = (SELECT crew_id FROM events WHERE id = ?) FOR SHARE",
 		"SELECT FROM event_series WHERE id = (SELECT series_id FROM events WHERE id = ?) FOR NO KEY UPDATE",

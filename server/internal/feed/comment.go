@@ -2,7 +2,6 @@ package feed
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -135,13 +134,7 @@ func (s *Service) DeleteComment(ctx context.Context, userID, postID, commentID u
 func findComment(db *gorm.DB, viewerID, commentID uuid.UUID) (model.Comment, error) {
 	var comment model.Comment
 	err := selectVisibleRows(db, viewerID, "comments").Joins("User").Take(&comment, "comments.id = ?", commentID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return comment, apperror.NotFound("comment")
-	}
-	if err != nil {
-		return comment, fmt.Errorf("find comment: %w", err)
-	}
-	return comment, nil
+	return comment, database.WrapFindError(err, "comment")
 }
 
 func formatCommentKey(commentID uuid.UUID) string {

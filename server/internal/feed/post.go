@@ -21,8 +21,8 @@ func (s *Service) CreatePost(ctx context.Context, userID, sessionID uuid.UUID) (
 	post := model.Post{UserID: userID}
 	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
 		// A visibility change and a crew join take the same lock.
-		if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-			return fmt.Errorf("lock user: %w", err)
+		if _, err := database.LockActiveUser(tx, userID); err != nil {
+			return err
 		}
 		shared, err := session.FindOwned(tx, userID, sessionID)
 		if err != nil {

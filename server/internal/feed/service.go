@@ -3,14 +3,11 @@
 package feed
 
 import (
-	"errors"
-	"fmt"
-
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/notification"
 	"paceflock/server/internal/privacy"
@@ -48,13 +45,7 @@ func findPost(db *gorm.DB, viewerID, postID uuid.UUID) (postSummary, error) {
 	var post postSummary
 	err := selectVisiblePosts(db, viewerID).Select("posts.*, sessions.title, sessions.sport").
 		Take(&post, "posts.id = ?", postID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return post, apperror.NotFound("post")
-	}
-	if err != nil {
-		return post, fmt.Errorf("find post: %w", err)
-	}
-	return post, nil
+	return post, database.WrapFindError(err, "post")
 }
 
 // lockPost is findPost, and keeps the post from being deleted until tx ends.

@@ -102,11 +102,8 @@ func (s *Service) Read(ctx context.Context, id uuid.UUID) ([]byte, error) {
 	err := s.db.WithContext(ctx).
 		Joins("JOIN users ON users.id = media_files.owner_id AND users.deletion_requested_at IS NULL").
 		Take(&model.MediaFile{}, "media_files.id = ?", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("image")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("find media file: %w", err)
+		return nil, database.WrapFindError(err, "image")
 	}
 
 	data, err := os.ReadFile(s.getPath(id))

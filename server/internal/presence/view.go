@@ -16,10 +16,6 @@ import (
 	"paceflock/server/internal/track"
 )
 
-// sinceStep is the precision of the start time of a user with a privacy zone. The exact time from
-// the start to the first position would give the distance from that position to the home.
-const sinceStep = 5 * time.Minute
-
 // Status is the message presence.changed when Active is false.
 type Status struct {
 	CrewID uuid.UUID `json:"crewId"`
@@ -86,7 +82,8 @@ func (s sharer) buildView(current state, now time.Time) View {
 		view.Position = s.filterPosition(current.Position)
 	}
 	if s.HiddenCircle() != nil {
-		view.Since = view.Since.Truncate(sinceStep)
+		// The exact time from the start to the first position would give its distance to the home.
+		view.Since = privacy.RoundStartTime(view.Since)
 	}
 	return view
 }

@@ -1,14 +1,13 @@
 package privacy
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
-	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 )
 
@@ -50,11 +49,8 @@ func ListBlockedIDs(db *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
 func FindVisibleUser(db *gorm.DB, viewerID, userID uuid.UUID) (*model.User, error) {
 	var user model.User
 	err := db.Where(MatchVisibleUser(viewerID, "users.id")).Take(&user, "id = ?", userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("user")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("find visible user: %w", err)
+		return nil, database.WrapFindError(err, "user")
 	}
 	return &user, nil
 }

@@ -3,7 +3,6 @@ package report
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"strings"
 	"time"
@@ -114,11 +113,8 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, input 
 func findUser(db *gorm.DB, _, id uuid.UUID) (Subject, error) {
 	var user model.UserSummary
 	err := db.Take(&user, "id = ? AND deletion_requested_at IS NULL", id).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return Subject{}, apperror.NotFound("user")
-	}
 	if err != nil {
-		return Subject{}, fmt.Errorf("find reported user: %w", err)
+		return Subject{}, database.WrapFindError(err, "user")
 	}
 	quotation := user.DisplayName
 	if user.AvatarURL != nil {

@@ -1,7 +1,6 @@
 package route
 
 import (
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -10,6 +9,7 @@ import (
 
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/crew/membership"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/privacy"
 )
@@ -48,11 +48,8 @@ func (s *Service) IsVisible(db *gorm.DB, viewerID, routeID uuid.UUID) (bool, err
 func (s *Service) lockVisible(tx *gorm.DB, userID, routeID uuid.UUID, strength string) (*model.Route, error) {
 	var route model.Route
 	err := tx.Clauses(clause.Locking{Strength: strength}).Where(s.matchVisible(userID)).Take(&route, "id = ?", routeID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("route")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("lock route: %w", err)
+		return nil, database.WrapFindError(err, "route")
 	}
 	return &route, nil
 }

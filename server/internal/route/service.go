@@ -3,11 +3,9 @@ package route
 
 import (
 	"context"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
@@ -32,20 +30,12 @@ func NewService(db *gorm.DB, sessions *session.Service, notifications *notificat
 // the user's other saves, and with changes to their sessions and their privacy zone.
 func (s *Service) transact(ctx context.Context, userID uuid.UUID, operation func(*gorm.DB, *model.User) error) error {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
-		user, err := lockUser(tx, userID)
+		user, err := database.LockActiveUser(tx, userID)
 		if err != nil {
 			return err
 		}
 		return operation(tx, user)
 	})
-}
-
-func lockUser(tx *gorm.DB, userID uuid.UUID) (*model.User, error) {
-	var user model.User
-	if err := tx.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).Take(&user, "id = ?", userID).Error; err != nil {
-		return nil, fmt.Errorf("lock user: %w", err)
-	}
-	return &user, nil
 }
 
 func formatPath(routeID uuid.UUID) string {

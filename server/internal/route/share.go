@@ -10,6 +10,7 @@ import (
 
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/crew/membership"
+	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/notification"
 )
@@ -17,12 +18,8 @@ import (
 // Share shows a route to one of the user's crews, and notifies the members once.
 func (s *Service) Share(ctx context.Context, userID, routeID, crewID uuid.UUID) error {
 	return s.transact(ctx, userID, func(tx *gorm.DB, _ *model.User) error {
-		isMember, err := membership.IsMember(tx, crewID, userID)
-		if err != nil {
+		if err := membership.LockMember(tx, crewID, userID); err != nil {
 			return err
-		}
-		if !isMember {
-			return apperror.NotFound("crew")
 		}
 		route, err := s.PrepareSharing(tx, userID, routeID)
 		if err != nil {
@@ -60,7 +57,7 @@ func (s *Service) Unshare(ctx context.Context, userID, routeID, crewID uuid.UUID
 // PrepareSharing must precede, in the same transaction, whatever shows a route to more users. It
 // fails unless the route is public or the user's own, and gives it a shared part if it has none.
 func (s *Service) PrepareSharing(tx *gorm.DB, userID, routeID uuid.UUID) (*model.Route, error) {
-	user, err := lockUser(tx, userID)
+	user, err := database.LockActiveUser(tx, userID)
 	if err != nil {
 		return nil, err
 	}

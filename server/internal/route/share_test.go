@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"paceflock/server/internal/api/oapi"
 	"paceflock/server/internal/apitest"
@@ -34,6 +35,17 @@ func TestPrivateRouteIsHiddenFromCrewmates(t *testing.T) {
 	crewtest.Create(t, f.DB, f.ana.ID, f.ben.ID)
 
 	f.requireHidden(f.ben, createRoute(f.ana, false).ID)
+}
+
+func TestShareDuringRemovalFromCrewIsRefused(t *testing.T) {
+	f := newFixture(t)
+	crewID := crewtest.Create(t, f.DB, f.ben.ID, f.ana.ID)
+	route := createRoute(f.ana, false)
+
+	response := f.SendBlocked(gorm.Expr("DELETE FROM crew_members WHERE user_id = ?", f.ana.ID),
+		func() *apitest.Response { return f.ana.Put(getSharePath(route.ID, crewID), nil) }, nil)
+
+	response.RequireError(http.StatusNotFound, "not_found")
 }
 
 func TestSharedRouteIsSeenByThatCrewOnly(t *testing.T) {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"fmt"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"paceflock/server/internal/model"
@@ -72,11 +73,23 @@ func (s *Service) mergeRecording(tx *gorm.DB, incoming recording, duplicates []r
 	}
 
 	for _, duplicate := range duplicates[1:] {
+		if err := redirectUploads(tx, duplicate.session.ID, target.session.ID); err != nil {
+			return err
+		}
 		if err := s.deleteSession(tx, duplicate.session, &target.session.ID); err != nil {
 			return err
 		}
 	}
 	return s.replaceTrack(tx, target, incoming)
+}
+
+// redirectUploads keeps the uploads that were merged into fromID from becoming tombstones when that
+// session is itself merged into toID.
+func redirectUploads(tx *gorm.DB, fromID, toID uuid.UUID) error {
+	if err := tx.Model(&model.SessionUpload{}).Where("session_id = ?", fromID).Update("session_id", toID).Error; err != nil {
+		return fmt.Errorf("redirect merged uploads: %w", err)
+	}
+	return nil
 }
 
 func fillMissingDetails(tx *gorm.DB, target, incoming *model.Session) error {

@@ -105,6 +105,20 @@ func TestReplacementMakesSessionPrivateOnlyWhenEndpointMoves(t *testing.T) {
 	}
 }
 
+func TestUploadResolvesAfterItsSessionIsMergedAgain(t *testing.T) {
+	_, ana := setUpAthlete(t)
+	newSecondPart := func() *sessiontest.Upload {
+		return sessiontest.NewUpload(tracktest.Run(1500, 450), getStart(1).Add(700*time.Second))
+	}
+	firstPart, imported := newRun(1, 2000, 600), newSecondPart().SetSource(oapi.SessionSourceImport)
+
+	for _, upload := range []*sessiontest.Upload{firstPart, newSecondPart(), imported, newWatchRun(1, 6000, 1800)} {
+		upload.Send(ana)
+	}
+
+	assert.Equal(t, firstPart.ID, getSession(ana, imported.ID).ID)
+}
+
 func TestDuplicateDoesNotUndoTrim(t *testing.T) {
 	_, ana := setUpAthlete(t)
 	trimSession(ana, newRun(1, 6000, 1800).Send(ana), 600*time.Second).RequireStatus(http.StatusOK)

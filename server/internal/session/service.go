@@ -5,7 +5,6 @@ package session
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -31,8 +30,8 @@ func NewService(db *gorm.DB) *Service {
 // that duplicate detection and hooks see one change of a user at a time.
 func (s *Service) transact(ctx context.Context, userID uuid.UUID, operation func(tx *gorm.DB) error) error {
 	return database.Transact(ctx, s.db, func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-			return fmt.Errorf("lock user: %w", err)
+		if _, err := database.LockActiveUser(tx, userID); err != nil {
+			return err
 		}
 		return operation(tx)
 	})
@@ -46,11 +45,8 @@ func FindOwned(db *gorm.DB, userID, id uuid.UUID) (*model.Session, error) {
 	err := db.Scopes(PreloadSegments).
 		Where("id = (SELECT session_id FROM session_uploads WHERE id = ? AND user_id = ?)", id, userID).
 		Take(&session).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("session")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("find session: %w", err)
+		return nil, database.WrapFindError(err, "session")
 	}
 	return &session, nil
 }

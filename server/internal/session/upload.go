@@ -2,7 +2,6 @@ package session
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -98,11 +97,8 @@ func lockUpload(tx *gorm.DB, userID, id uuid.UUID) (*model.SessionUpload, error)
 	var upload model.SessionUpload
 	err := tx.Clauses(clause.Locking{Strength: clause.LockingStrengthUpdate}).
 		Take(&upload, "id = ? AND user_id = ?", id, userID).Error
-	if errors.Is(err, gorm.ErrRecordNotFound) {
-		return nil, apperror.NotFound("session")
-	}
 	if err != nil {
-		return nil, fmt.Errorf("lock upload: %w", err)
+		return nil, database.WrapFindError(err, "session")
 	}
 	return &upload, nil
 }

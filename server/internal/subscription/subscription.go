@@ -116,8 +116,8 @@ func claimSubscription(tx *gorm.DB, subscription model.Subscription) error {
 // changeSubscriptions runs change and then derives users.premium, under the user's row lock.
 func (s *Service) changeSubscriptions(ctx context.Context, userID uuid.UUID, change func(tx *gorm.DB) error) error {
 	return database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
-		if err := tx.Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error; err != nil {
-			return fmt.Errorf("lock user: %w", err)
+		if _, err := database.LockUser(tx, userID); err != nil {
+			return err
 		}
 		if err := change(tx); err != nil {
 			return err

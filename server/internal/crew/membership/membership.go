@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/model"
 )
 
@@ -31,6 +32,19 @@ func IsMember(db *gorm.DB, crewID, userID uuid.UUID) (bool, error) {
 		return false, fmt.Errorf("check membership: %w", err)
 	}
 	return rowCount > 0, nil
+}
+
+// LockMember returns a not-found error unless the user is in the crew, and prevents changes to the
+// crew's members until tx ends.
+func LockMember(tx *gorm.DB, crewID, userID uuid.UUID) error {
+	if err := tx.Exec("SELECT FROM crews WHERE id = ? FOR SHARE", crewID).Error; err != nil {
+		return fmt.Errorf("lock crew: %w", err)
+	}
+	isMember, err := IsMember(tx, crewID, userID)
+	if err == nil && !isMember {
+		return apperror.NotFound("crew")
+	}
+	return err
 }
 
 // ListMemberIDs returns the user IDs of the crew's members.
