@@ -98,7 +98,7 @@ func listWeeks(db *gorm.DB, userID uuid.UUID, sport track.Mode, today time.Time)
 		"userID":    userID,
 		"sport":     sport,
 		"weekCount": weekCount,
-		"first":     lastWeekStart.AddDate(0, 0, -7*(weekCount-1)),
+		"first":     calendar.AddWeeks(lastWeekStart, -(weekCount - 1)),
 		"last":      lastWeekStart.AddDate(0, 0, 6),
 	}).Scan(&weeks).Error
 	if err != nil {

@@ -1,6 +1,11 @@
 package api
 
-import "github.com/oapi-codegen/nullable"
+import (
+	"github.com/oapi-codegen/nullable"
+
+	"paceflock/server/internal/api/oapi"
+	"paceflock/server/internal/model"
+)
 
 // toNullable converts nil to an explicit JSON null.
 func toNullable[T any](value *T) nullable.Nullable[T] {
@@ -24,4 +29,17 @@ func getOrZero[T any](value *T) T {
 		value = new(T)
 	}
 	return *value
+}
+
+// mapSlice never returns nil, which JSON would encode as null instead of an empty array.
+func mapSlice[From, To any](items []From, convert func(From) To) []To {
+	converted := make([]To, len(items))
+	for index, item := range items {
+		converted[index] = convert(item)
+	}
+	return converted
+}
+
+func toUserSummary(user model.UserSummary) oapi.UserSummary {
+	return oapi.UserSummary{ID: user.ID, DisplayName: user.DisplayName, AvatarURL: toNullable(user.AvatarURL)}
 }

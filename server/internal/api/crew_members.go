@@ -27,7 +27,10 @@ func (s *server) UpdateMembership(c context.Context, request oapi.UpdateMembersh
 
 func (s *server) LeaveCrew(c context.Context, request oapi.LeaveCrewRequestObject) (oapi.LeaveCrewResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	return oapi.LeaveCrew204Response{}, s.Crews.Leave(ctx, user.ID, request.ID)
+	if err := s.Crews.Leave(ctx, user.ID, request.ID); err != nil {
+		return nil, err
+	}
+	return oapi.LeaveCrew204Response{}, nil
 }
 
 func (s *server) ListCrewMembers(c context.Context, request oapi.ListCrewMembersRequestObject) (oapi.ListCrewMembersResponseObject, error) {
@@ -45,7 +48,10 @@ func (s *server) ListCrewMembers(c context.Context, request oapi.ListCrewMembers
 
 func (s *server) RemoveCrewMember(c context.Context, request oapi.RemoveCrewMemberRequestObject) (oapi.RemoveCrewMemberResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	return oapi.RemoveCrewMember204Response{}, s.Crews.RemoveMember(ctx, user.ID, request.ID, request.UserID)
+	if err := s.Crews.RemoveMember(ctx, user.ID, request.ID, request.UserID); err != nil {
+		return nil, err
+	}
+	return oapi.RemoveCrewMember204Response{}, nil
 }
 
 func (s *server) TransferCrew(c context.Context, request oapi.TransferCrewRequestObject) (oapi.TransferCrewResponseObject, error) {
@@ -72,5 +78,8 @@ func (s *server) ListCrewBans(c context.Context, request oapi.ListCrewBansReques
 
 func (s *server) DeleteCrewBan(c context.Context, request oapi.DeleteCrewBanRequestObject) (oapi.DeleteCrewBanResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	return oapi.DeleteCrewBan204Response{}, s.Crews.DeleteBan(ctx, user.ID, request.ID, request.UserID)
+	if err := s.Crews.DeleteBan(ctx, user.ID, request.ID, request.UserID); err != nil {
+		return nil, err
+	}
+	return oapi.DeleteCrewBan204Response{}, nil
 }

@@ -63,7 +63,10 @@ func (s *server) UpdateCrew(c context.Context, request oapi.UpdateCrewRequestObj
 
 func (s *server) DeleteCrew(c context.Context, request oapi.DeleteCrewRequestObject) (oapi.DeleteCrewResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	return oapi.DeleteCrew204Response{}, s.Crews.Delete(ctx, user.ID, request.ID)
+	if err := s.Crews.Delete(ctx, user.ID, request.ID); err != nil {
+		return nil, err
+	}
+	return oapi.DeleteCrew204Response{}, nil
 }
 
 func (s *server) PreviewInvite(c context.Context, request oapi.PreviewInviteRequestObject) (oapi.PreviewInviteResponseObject, error) {
@@ -95,10 +98,7 @@ func (s *server) RotateInviteCode(c context.Context, request oapi.RotateInviteCo
 
 func (s *server) CompareCrewMembers(c context.Context, request oapi.CompareCrewMembersRequestObject) (oapi.CompareCrewMembersResponseObject, error) {
 	ctx, user := unwrapContext(c)
-	var sport track.Mode
-	if request.Params.Sport != nil {
-		sport = track.Mode(*request.Params.Sport)
-	}
+	sport := track.Mode(getOrZero(request.Params.Sport))
 	comparison, err := s.Crews.CompareMembers(ctx, user.ID, request.ID, request.Params.WeekStart.Time, sport)
 	if err != nil {
 		return nil, err

@@ -39,7 +39,7 @@ func toTrackPoints(points track.Track) oapi.TrackPoints {
 }
 
 func fromSessionFinish(body oapi.SessionFinish) session.FinishInput {
-	input := session.FinishInput{
+	return session.FinishInput{
 		EndedAt:    body.EndedAt,
 		BatchCount: body.BatchCount,
 		Segments: mapSlice(body.Segments, func(segment oapi.SegmentInput) track.Segment {
@@ -47,14 +47,9 @@ func fromSessionFinish(body oapi.SessionFinish) session.FinishInput {
 		}),
 		RouteID:      body.RouteID,
 		PlannedRunID: body.PlannedRunID,
+		Title:        getOrZero(body.Title),
+		Source:       model.SessionSource(getOrZero(body.Source)),
 	}
-	if body.Title != nil {
-		input.Title = *body.Title
-	}
-	if body.Source != nil {
-		input.Source = model.SessionSource(*body.Source)
-	}
-	return input
 }
 
 // toSession builds the owner's view, in which nothing is hidden.
@@ -69,7 +64,7 @@ func toSession(summary session.Summary) oapi.Session {
 		Sport:          oapi.Sport(summary.Sport),
 		StartedAt:      summary.StartedAt,
 		EndedAt:        summary.EndedAt,
-		LocalStartedAt: summary.LocalStartedAt.Format("2006-01-02T15:04:05"),
+		LocalStartedAt: summary.LocalStartedAt.Format(localTimeLayout),
 		TimeZone:       summary.TimeZone,
 		LocalDate:      types.Date{Time: summary.LocalDate},
 		DistanceM:      summary.DistanceM,

@@ -88,6 +88,12 @@ func (c *Client) UploadImage() string {
 	return Decode[oapi.Media](c.UploadFile(data.Bytes())).URL
 }
 
+// BlockUser blocks other's user.
+func (c *Client) BlockUser(other *Client) {
+	c.server.tb.Helper()
+	c.Put("/blocks/"+other.ID.String(), nil).RequireStatus(http.StatusNoContent)
+}
+
 // Send sends body unchanged, with header and the client's access token. In a test, but not in a
 // benchmark, the response must match the OpenAPI document.
 func (c *Client) Send(method, path string, header http.Header, body []byte) *Response {

@@ -58,7 +58,7 @@ func (a *App) buildServices() api.Services {
 	s.Events.RegisterJobs(a.Jobs)
 	s.Routes.AddAccessRule(s.Events.MatchHostedRoute)
 	s.Crews.AddHook(crew.Hook{OnMemberExit: s.Events.HandleMemberExit, OnDelete: s.Events.HandleCrewDeletion})
-	s.Reports.RegisterSubject(model.ReportEvent, s.Events.FindReportSubject)
+	s.Reports.RegisterSubject(model.ReportEvent, s.Events.FindReportedEvent)
 	s.Privacy.OnBlockChange(s.Events.HandleBlockChange)
 	s.Subscriptions = &subscription.Service{DB: a.DB, Clock: a.Clock, Limiter: a.Limiter, Hub: a.Hub, Verifier: a.ReceiptVerifier}
 	s.Subscriptions.RegisterJobs(a.Jobs)

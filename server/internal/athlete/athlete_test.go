@@ -139,7 +139,7 @@ func TestForgedCursorsDoNotNarrowStartTime(t *testing.T) {
 func TestBlockHidesProfilesInBothDirections(t *testing.T) {
 	_, ana, crewmate := setUpProfile(t)
 
-	ana.Put("/blocks/"+crewmate.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	ana.BlockUser(crewmate)
 
 	for _, suffix := range []string{"", "/sessions"} {
 		crewmate.Get(getAthletePath(ana)+suffix).RequireError(http.StatusNotFound, "not_found")

@@ -27,7 +27,7 @@ func HandleSessionChange(tx *gorm.DB, change session.Change) error {
 		}
 	case session.TrackChanged:
 		// Another recording of the effort may have moved the start out of an adjacent week.
-		changedWeekStarts = []time.Time{weekStart.AddDate(0, 0, -7), weekStart, weekStart.AddDate(0, 0, 7)}
+		changedWeekStarts = []time.Time{calendar.AddWeeks(weekStart, -1), weekStart, calendar.AddWeeks(weekStart, 1)}
 	case session.Deleted:
 	default:
 		return nil

@@ -8,6 +8,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"paceflock/server/internal/calendar"
 	"paceflock/server/internal/model"
 )
 
@@ -53,7 +54,7 @@ func selectSessionMetrics(userID uuid.UUID, weekStart time.Time) clause.Expr {
 			FROM session_crewmate_counts WHERE session_id = sessions.id
 		) crew
 		WHERE user_id = ? AND is_plausible AND local_date >= ? AND local_date < ?`,
-		userID, weekStart, weekStart.AddDate(0, 0, 7))
+		userID, weekStart, calendar.AddWeeks(weekStart, 1))
 }
 
 // rebuildWeek replaces one row of badge_weeks from its sessions.
@@ -84,7 +85,7 @@ func loadWeeks(db *gorm.DB, userID uuid.UUID) ([]period, error) {
 	for index := range weeks {
 		week := &weeks[index]
 		week.values[streakWeekCount] = 1
-		if index > 0 && weeks[index-1].weekStart.AddDate(0, 0, 7).Equal(week.weekStart) {
+		if index > 0 && calendar.AddWeeks(weeks[index-1].weekStart, 1).Equal(week.weekStart) {
 			week.values[streakWeekCount] += weeks[index-1].values[streakWeekCount]
 		}
 	}

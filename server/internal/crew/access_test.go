@@ -85,7 +85,7 @@ func TestBlockHidesTheOwner(t *testing.T) {
 	t.Parallel()
 	f := newPrivateFixture(t)
 
-	blockUser(f.ana, f.ben)
+	f.ana.BlockUser(f.ben)
 
 	assert.Nil(t, f.getCrew(f.ben).Owner)
 	assert.Equal(t, []string{"Ben"}, f.listMemberNames(f.ben, ""))

@@ -119,7 +119,7 @@ func TestComparisonOmitsBlockedMember(t *testing.T) {
 	t.Parallel()
 	f := newPrivateFixture(t)
 	shareWithCrew(f.ben, tracktest.Run(5000, 1500), 8)
-	blockUser(f.ben, f.ana)
+	f.ben.BlockUser(f.ana)
 
 	comparison := f.compareWeek("2026-06-08")
 

@@ -94,7 +94,7 @@ func (s *Service) handleBecamePublic(tx *gorm.DB, crew model.Crew) error {
 	if err != nil {
 		return err
 	}
-	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessage, nil)
+	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessageType, nil)
 	otherIDs := slices.DeleteFunc(slices.Clone(memberIDs), func(id uuid.UUID) bool { return id == crew.OwnerID })
 	return s.notifyMembers(tx, crew.ID, otherIDs, crew.Name+" is now public",
 		"Anyone can join and see your Crew sessions. You’re off its live map until you turn that back on.")
@@ -123,7 +123,7 @@ func (s *Service) deleteCrew(tx *gorm.DB, crewID uuid.UUID) error {
 	if err != nil {
 		return err
 	}
-	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessage, nil)
+	s.Hub.PublishAfterCommit(tx, memberIDs, changedMessageType, nil)
 	if err := tx.Delete(&model.Crew{ID: crewID}).Error; err != nil {
 		return fmt.Errorf("delete crew: %w", err)
 	}

@@ -74,7 +74,3 @@ func listCrewNames(response *apitest.Response) []string {
 	}
 	return names
 }
-
-func blockUser(blocker, blocked *apitest.Client) {
-	blocker.Put("/blocks/"+blocked.ID.String(), nil).RequireStatus(http.StatusNoContent)
-}

@@ -76,7 +76,7 @@ func (s *Service) addMember(tx *gorm.DB, crew model.Crew, userID uuid.UUID) erro
 	if err := tx.Create(&member).Error; err != nil {
 		return fmt.Errorf("add member: %w", err)
 	}
-	s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessage, nil)
+	s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessageType, nil)
 	s.Presence.RepublishAfterCommit(tx, userID)
 	return nil
 }

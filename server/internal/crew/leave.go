@@ -107,7 +107,7 @@ func (s *Service) forceLeave(tx *gorm.DB, crew model.Crew, userID uuid.UUID) err
 }
 
 func (s *Service) setOwner(tx *gorm.DB, crew *model.Crew, ownerID uuid.UUID) error {
-	s.Hub.PublishAfterCommit(tx, []uuid.UUID{crew.OwnerID, ownerID}, changedMessage, nil)
+	s.Hub.PublishAfterCommit(tx, []uuid.UUID{crew.OwnerID, ownerID}, changedMessageType, nil)
 	crew.OwnerID = ownerID
 	if err := saveCrew(tx, crew); err != nil {
 		return err
@@ -127,7 +127,7 @@ func (s *Service) deleteMember(tx *gorm.DB, crew model.Crew, userID uuid.UUID) e
 		return apperror.NotFound("member")
 	}
 
-	s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessage, nil)
+	s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessageType, nil)
 	s.Presence.WithdrawAfterCommit(tx, userID, crew.ID)
 	for _, hook := range s.hooks {
 		if hook.OnMemberExit == nil {

@@ -31,7 +31,7 @@ func TestMembersAreSearchedByName(t *testing.T) {
 func TestOwnerCanRemoveMemberWhoBlockedThem(t *testing.T) {
 	t.Parallel()
 	f := newPrivateFixture(t)
-	blockUser(f.ben, f.ana)
+	f.ben.BlockUser(f.ana)
 
 	members := apitest.Decode[oapi.CrewMemberPage](f.ana.Get(f.path + "/members")).Items
 

@@ -19,9 +19,9 @@ import (
 	"paceflock/server/internal/realtime"
 )
 
-// changedMessage tells a user's devices to refetch their crews. It has no fields, so it is safe to
+// changedMessageType tells a user's devices to refetch their crews. It has no fields, so it is safe to
 // send to a member who was just removed.
-const changedMessage = "crews.changed"
+const changedMessageType = "crews.changed"
 
 // Service creates, finds and manages crews.
 type Service struct {

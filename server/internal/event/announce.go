@@ -48,7 +48,7 @@ func (s *Service) announceGroupRun(tx *gorm.DB, event model.Event) error {
 		CrewID:  event.CrewID,
 		Title:   title,
 		Body:    event.Title + " · " + start,
-		Path:    formatPath(event),
+		Path:    formatPath(event.ID),
 	}, memberIDs...)
 }
 
@@ -133,7 +133,7 @@ func (s *Service) notifyParticipants(tx *gorm.DB, actorID uuid.UUID, event model
 	if err := tx.Raw("?", selectParticipantIDs(event)).Scan(&userIDs).Error; err != nil {
 		return fmt.Errorf("list participants: %w", err)
 	}
-	content.Path = formatPath(event)
+	content.Path = formatPath(event.ID)
 	if event.Visibility == model.EventVisibilityCrew {
 		content.CrewID = event.CrewID
 	}
@@ -146,8 +146,8 @@ func selectParticipantIDs(event model.Event) clause.Expr {
 	return gorm.Expr("SELECT user_id FROM rsvps WHERE event_id = ? AND is_going UNION SELECT ?::uuid", event.ID, event.HostID)
 }
 
-func formatPath(event model.Event) string {
-	return "events/" + event.ID.String()
+func formatPath(eventID uuid.UUID) string {
+	return "events/" + eventID.String()
 }
 
 func formatStart(event model.Event) (string, error) {

@@ -27,7 +27,7 @@ func (s *Service) Cancel(ctx context.Context, userID uuid.UUID, target Target) (
 		}
 
 		if target.IncludesLaterWeeks && view.SeriesID != nil {
-			later, err := s.listLaterWeeks(tx, view.Event)
+			later, err := s.lockLaterWeeks(tx, view.Event)
 			if err != nil {
 				return err
 			}

@@ -8,10 +8,11 @@ import (
 	"gorm.io/gorm"
 
 	"paceflock/server/internal/model"
+	"paceflock/server/internal/notification"
 	"paceflock/server/internal/privacy"
 )
 
-// HandleMemberExit frees the user's places in the crew's own events, and passes the events that they
+// HandleMemberExit deletes the user's RSVPs to the crew's own events, and passes the events that they
 // host there to the crew's owner. tx must hold the lock of the crew's row.
 func (s *Service) HandleMemberExit(tx *gorm.DB, crewID, userID uuid.UUID) error {
 	const transferHosting = "SET host_id = (SELECT owner_id FROM crews WHERE id = @crew) WHERE crew_id = @crew AND host_id = @user"
@@ -35,7 +36,7 @@ func (s *Service) HandleCrewDeletion(tx *gorm.DB, crewID uuid.UUID) error {
 	if err := tx.Take(&crew, crewID).Error; err != nil {
 		return fmt.Errorf("find crew: %w", err)
 	}
-	events, err := s.listUpcoming(tx.Where("crew_id = ?", crewID))
+	events, err := s.lockUpcoming(tx.Where("crew_id = ?", crewID))
 	if err != nil {
 		return err
 	}
@@ -46,13 +47,13 @@ func (s *Service) HandleCrewDeletion(tx *gorm.DB, crewID uuid.UUID) error {
 	return s.announceCancellations(tx, crew.OwnerID, events)
 }
 
-// HandleAccountDeletion cancels the user's events with notice and frees their places. It must run
+// HandleAccountDeletion cancels the user's events with notice and deletes their RSVPs. It must run
 // before the user leaves their crews, which would pass their group runs to the crews' owners.
 func (s *Service) HandleAccountDeletion(tx *gorm.DB, userID uuid.UUID) error {
 	if err := tx.Where("host_id = ?", userID).Delete(&model.EventSeries{}).Error; err != nil {
 		return fmt.Errorf("delete hosted series: %w", err)
 	}
-	events, err := s.listUpcoming(tx.Where("host_id = ?", userID))
+	events, err := s.lockUpcoming(tx.Where("host_id = ?", userID))
 	if err != nil {
 		return err
 	}
@@ -62,7 +63,7 @@ func (s *Service) HandleAccountDeletion(tx *gorm.DB, userID uuid.UUID) error {
 	return s.cancelEvents(tx, userID, events)
 }
 
-// HandleBlockChange frees the places that two users hold in each other's events, which a block hides.
+// HandleBlockChange deletes two users' RSVPs to each other's events, which a block hides.
 func (s *Service) HandleBlockChange(tx *gorm.DB, change privacy.BlockChange) error {
 	if !change.IsAdded {
 		return nil
@@ -75,4 +76,10 @@ func (s *Service) HandleBlockChange(tx *gorm.DB, change privacy.BlockChange) err
 		return fmt.Errorf("delete RSVPs of blocked users: %w", err)
 	}
 	return nil
+}
+
+// HandleAccountPurge deletes the notifications about the user's events. They quote the titles but
+// name no actor, so no cascade reaches them.
+func HandleAccountPurge(tx *gorm.DB, userID uuid.UUID) error {
+	return notification.DeleteBySubjects(tx, tx.Model(&model.Event{}).Where("host_id = ?", userID), formatPath)
 }

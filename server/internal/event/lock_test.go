@@ -48,7 +48,7 @@ func TestAccountDeletionLocksCrewBeforeEvent(t *testing.T) {
 	response := server.SendBlocked(gorm.Expr("SELECT FROM crews WHERE id = ? FOR SHARE", crewID),
 		func() *apitest.Response { return ana.Delete("/me") }, lockWithoutWaiting(event))
 
-	response.RequireStatus(http.StatusNoContent)
+	response.RequireStatus(http.StatusOK)
 }
 
 func TestRsvpDuringAccountDeletionIsNotCounted(t *testing.T) {

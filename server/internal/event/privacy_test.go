@@ -91,7 +91,7 @@ func TestBlockByHostHidesEventAndDeletesRsvp(t *testing.T) {
 	event := createEvent(ana, nil)
 	attendEvent(event, ben)
 
-	ana.Put("/blocks/"+ben.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	ana.BlockUser(ben)
 
 	requireEventHidden(t, ben, event)
 	assert.Zero(t, getEvent(ana, event).GoingCount)
@@ -104,7 +104,7 @@ func TestBlockHidesAttendeesFromEachOther(t *testing.T) {
 	event := createEvent(server.SignUp("Ana"), nil)
 	attendEvent(event, ben, cleo)
 
-	ben.Put("/blocks/"+cleo.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	ben.BlockUser(cleo)
 
 	assert.Equal(t, []string{"Ben"}, listAttendeeNames(ben, event))
 	assert.Equal(t, []string{"Cleo"}, listAttendeeNames(cleo, event))

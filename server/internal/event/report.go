@@ -9,8 +9,8 @@ import (
 	"paceflock/server/internal/report"
 )
 
-// FindReportSubject returns the host and the texts of an event that the reporter may see.
-func (s *Service) FindReportSubject(db *gorm.DB, reporterID, id uuid.UUID) (report.Subject, error) {
+// FindReportedEvent returns the host and the texts of an event that the reporter may see.
+func (s *Service) FindReportedEvent(db *gorm.DB, reporterID, id uuid.UUID) (report.Subject, error) {
 	view, err := s.findView(db, reporterID, id)
 	if err != nil {
 		return report.Subject{}, err

@@ -10,25 +10,25 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"paceflock/server/internal/calendar"
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 )
 
 const (
-	daysPerWeek = 7
-	week        = daysPerWeek * 24 * time.Hour
+	week = calendar.DaysPerWeek * 24 * time.Hour
 	// seriesLookahead is how far ahead the occurrences of a series exist and take RSVPs.
 	seriesLookahead = 4 * week
 )
 
-// computeWeekStart adds calendar days, so the local time survives daylight saving. It counts from the
-// anchor, so a week in which that local time does not exist shifts no later week.
-func computeWeekStart(series *model.EventSeries, weekIndex int) (time.Time, error) {
+// computeOccurrenceStart adds calendar days, so the local time survives daylight saving. It counts
+// from the anchor, so a week in which that local time does not exist shifts no later week.
+func computeOccurrenceStart(series *model.EventSeries, weekIndex int) (time.Time, error) {
 	location, err := time.LoadLocation(series.TimeZone)
 	if err != nil {
 		return time.Time{}, fmt.Errorf("load time zone of series: %w", err)
 	}
-	return series.AnchorStartAt.In(location).AddDate(0, 0, daysPerWeek*(weekIndex-series.AnchorWeekIndex)), nil
+	return calendar.AddWeeks(series.AnchorStartAt.In(location), weekIndex-series.AnchorWeekIndex), nil
 }
 
 // createSeries makes first, which the caller then inserts, week 0 of a new series.
@@ -58,7 +58,7 @@ func (s *Service) extendSeries(tx *gorm.DB, series *model.EventSeries) error {
 	now := s.Clock.Now()
 	for ; ; series.NextWeekIndex++ {
 		var err error
-		if series.NextStartAt, err = computeWeekStart(series, series.NextWeekIndex); err != nil {
+		if series.NextStartAt, err = computeOccurrenceStart(series, series.NextWeekIndex); err != nil {
 			return err
 		}
 		if series.NextStartAt.After(now.Add(seriesLookahead)) {

@@ -41,7 +41,7 @@ func listScheduledStarts(t *testing.T, host *apitest.Client) (starts []string) {
 
 func advanceWeeks(server *apitest.Server, weekCount int) {
 	server.Clock.Advance(time.Duration(weekCount) * 7 * day)
-	server.RunPeriodicJob("event.extend-series")
+	server.RunPeriodicJob("event.extend_series")
 }
 
 func TestSeriesKeepsLocalTimeWhenDaylightSavingEnds(t *testing.T) {

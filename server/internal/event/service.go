@@ -30,7 +30,7 @@ type Service struct {
 
 // RegisterJobs defines the periodic job that creates the coming weeks of weekly events.
 func (s *Service) RegisterJobs(runner *jobs.Runner) {
-	runner.RegisterPeriodic("event.extend-series", time.Hour, s.extendAllSeries)
+	runner.RegisterPeriodic("event.extend_series", time.Hour, s.extendAllSeries)
 }
 
 // lockView returns an event that the viewer may see, and prevents changes to it, to its series and

@@ -30,13 +30,13 @@ func (s *Service) lockManagedView(tx *gorm.DB, userID, id uuid.UUID) (*View, err
 	return view, nil
 }
 
-// listLaterWeeks returns the upcoming occurrences that follow event in its series.
-func (s *Service) listLaterWeeks(tx *gorm.DB, event model.Event) ([]model.Event, error) {
-	return s.listUpcoming(tx.Where("series_id = ? AND week_index > ?", event.SeriesID, event.WeekIndex))
+// lockLaterWeeks returns the upcoming occurrences that follow event in its series.
+func (s *Service) lockLaterWeeks(tx *gorm.DB, event model.Event) ([]model.Event, error) {
+	return s.lockUpcoming(tx.Where("series_id = ? AND week_index > ?", event.SeriesID, event.WeekIndex))
 }
 
-// listUpcoming locks and returns the events of query that are not cancelled and have not started.
-func (s *Service) listUpcoming(query *gorm.DB) ([]model.Event, error) {
+// lockUpcoming locks and returns the events of query that are not cancelled and have not started.
+func (s *Service) lockUpcoming(query *gorm.DB) ([]model.Event, error) {
 	var events []model.Event
 	err := query.Clauses(clause.Locking{Strength: "NO KEY UPDATE"}).
 		Where("NOT is_cancelled AND start_at > ?", s.Clock.Now()).Order("start_at").Find(&events).Error

@@ -75,7 +75,7 @@ func (s *Service) reviseLaterWeeks(tx *gorm.DB, userID uuid.UUID, first model.Ev
 		series.AnchorStartAt, series.AnchorWeekIndex = *update.StartAt, first.WeekIndex
 	}
 
-	events, err := s.listLaterWeeks(tx, first)
+	events, err := s.lockLaterWeeks(tx, first)
 	if err != nil {
 		return nil, err
 	}
@@ -83,7 +83,7 @@ func (s *Service) reviseLaterWeeks(tx *gorm.DB, userID uuid.UUID, first model.Ev
 	for index, event := range events {
 		weekUpdate := update
 		if update.StartAt != nil {
-			startAt, err := computeWeekStart(series, event.WeekIndex)
+			startAt, err := computeOccurrenceStart(series, event.WeekIndex)
 			if err != nil {
 				return nil, err
 			}

@@ -122,7 +122,7 @@ func (s *Service) DeleteComment(ctx context.Context, userID, postID, commentID u
 		if err := notification.DeleteByKey(tx, formatCommentKey(commentID)); err != nil {
 			return err
 		}
-		return s.publishPostMessage(tx, post.Post, postChangedType)
+		return s.publishPostMessage(tx, post.Post, postChangedMessageType)
 	})
 	if err != nil {
 		return PostView{}, err

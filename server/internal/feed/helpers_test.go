@@ -83,10 +83,6 @@ func sendPost(owner *apitest.Client, sessionID uuid.UUID) *apitest.Response {
 	return owner.Post("/posts", oapi.PostInput{SessionID: sessionID})
 }
 
-func blockUser(blocker, blocked *apitest.Client) {
-	blocker.Put("/blocks/"+blocked.ID.String(), nil).RequireStatus(http.StatusNoContent)
-}
-
 func listFeedIDs(viewer *apitest.Client) []uuid.UUID {
 	return getPostIDs(apitest.Decode[oapi.FeedPage](viewer.Get("/feed")))
 }

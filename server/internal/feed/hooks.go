@@ -24,7 +24,7 @@ func (s *Service) HandleSessionChange(tx *gorm.DB, change session.Change) error 
 		// The cascade has already deleted the post, if there was one.
 		return s.announceDeletion(tx, post)
 	case change.Kind == session.TrackChanged && !isPrivate:
-		return s.publishPostMessage(tx, post, postChangedType)
+		return s.publishPostMessage(tx, post, postChangedMessageType)
 	default:
 		return nil
 	}
@@ -32,12 +32,12 @@ func (s *Service) HandleSessionChange(tx *gorm.DB, change session.Change) error 
 
 // HandleZoneChange is a privacy.ZoneHook that makes connected phones replace the owner's lines.
 func (s *Service) HandleZoneChange(tx *gorm.DB, owner *model.User) error {
-	return s.publishToCrewmates(tx, owner.ID, owner.ID, feedChangedType, nil)
+	return s.publishToCrewmates(tx, owner.ID, owner.ID, feedChangedMessageType, nil)
 }
 
 // HandleBlockChange is a privacy.BlockHook that makes both users' phones reload their feeds.
 func (s *Service) HandleBlockChange(tx *gorm.DB, change privacy.BlockChange) error {
-	s.Hub.PublishAfterCommit(tx, []uuid.UUID{change.BlockerID, change.BlockedID}, feedChangedType, nil)
+	s.Hub.PublishAfterCommit(tx, []uuid.UUID{change.BlockerID, change.BlockedID}, feedChangedMessageType, nil)
 	return nil
 }
 
@@ -60,4 +60,10 @@ func FindReportedComment(db *gorm.DB, reporterID, commentID uuid.UUID) (report.S
 		return report.Subject{}, err
 	}
 	return report.Subject{AuthorID: comment.UserID, Quotation: comment.Text}, nil
+}
+
+// HandleAccountDeletion makes crewmates' phones reload their feeds, which no longer hold the user's
+// posts, cheers or comments. It must run before the user leaves their crews.
+func (s *Service) HandleAccountDeletion(tx *gorm.DB, userID uuid.UUID) error {
+	return s.publishToCrewmates(tx, userID, userID, feedChangedMessageType, nil)
 }

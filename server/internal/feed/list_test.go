@@ -54,7 +54,7 @@ func TestPagesCoverPostsWithEqualTimesOnceAndSkipBlockedUsers(t *testing.T) {
 		expectedIDs = append(expectedIDs, apitest.Decode[oapi.FeedPost](sendPost(owner, sessionID)).ID)
 	}
 	f.postRun(f.cleo)
-	blockUser(f.ben, f.cleo)
+	f.ben.BlockUser(f.cleo)
 
 	first := apitest.Decode[oapi.FeedPage](f.ben.Get("/feed?limit=3"))
 	second := apitest.Decode[oapi.FeedPage](f.ben.Get("/feed?limit=3&cursor=" + first.NextCursor.MustGet()))

@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	postChangedType = "post.changed"
-	feedChangedType = "feed.changed"
+	postChangedMessageType = "post.changed"
+	feedChangedMessageType = "feed.changed"
 )
 
 // No socket message holds any part of a session, so none can outlive a zone change.

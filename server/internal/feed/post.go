@@ -74,5 +74,5 @@ func (s *Service) announceDeletion(tx *gorm.DB, post model.Post) error {
 	if err := notification.DeleteByPath(tx, formatPostPath(post.ID)); err != nil {
 		return err
 	}
-	return s.publishPostMessage(tx, post, postChangedType)
+	return s.publishPostMessage(tx, post, postChangedMessageType)
 }

@@ -45,11 +45,11 @@ func TestHiddenPostIsNotFoundAtEveryEndpoint(t *testing.T) {
 	for name, getViewer := range map[string]func(*testing.T, *fixture) *apitest.Client{
 		"outside the crew": func(_ *testing.T, f *fixture) *apitest.Client { return f.server.SignUp("Dev") },
 		"blocked by the owner": func(_ *testing.T, f *fixture) *apitest.Client {
-			blockUser(f.ana, f.ben)
+			f.ana.BlockUser(f.ben)
 			return f.ben
 		},
 		"blocking the owner": func(_ *testing.T, f *fixture) *apitest.Client {
-			blockUser(f.ben, f.ana)
+			f.ben.BlockUser(f.ana)
 			return f.ben
 		},
 		"after the owner requests deletion": func(t *testing.T, f *fixture) *apitest.Client {
@@ -81,7 +81,7 @@ func TestHiddenPostIsNotFoundAtEveryEndpoint(t *testing.T) {
 
 func TestHiddenUserIsNeitherListedNorCounted(t *testing.T) {
 	for name, hideCleo := range map[string]func(*testing.T, *fixture){
-		"blocked": func(_ *testing.T, f *fixture) { blockUser(f.ben, f.cleo) },
+		"blocked": func(_ *testing.T, f *fixture) { f.ben.BlockUser(f.cleo) },
 		"deleted": func(t *testing.T, f *fixture) { f.markDeleted(t, f.cleo) },
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -110,7 +110,7 @@ func TestBlockStopsMessagesOnOpenSocket(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			f := setUpFixture(t)
 			socket := f.ben.Connect()
-			blockUser(getBlocked(f), f.ben)
+			getBlocked(f).BlockUser(f.ben)
 			require.Contains(t, drainMessageTypes(socket), "feed.changed")
 
 			f.addCheer(f.cleo)

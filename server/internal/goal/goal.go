@@ -12,11 +12,13 @@ import (
 	"gorm.io/gorm/clause"
 
 	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/calendar"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/database"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/realtime"
 	"paceflock/server/internal/session"
+	"paceflock/server/internal/validate"
 )
 
 const (
@@ -34,10 +36,10 @@ type Service struct {
 // SetTargets stores the targets from weekStart on. weekStart may be in the past, because a phone
 // sends its changes when it reconnects.
 func (s *Service) SetTargets(ctx context.Context, userID uuid.UUID, weekStart time.Time, targets model.GoalTargets) (*Week, error) {
-	if err := validateWeekStart(weekStart); err != nil {
+	if err := validate.WeekStart("weekStart", weekStart); err != nil {
 		return nil, err
 	}
-	if weekStart.Year() < minYear || weekStart.After(s.Clock.Now().AddDate(0, 0, daysPerWeek)) {
+	if weekStart.Year() < minYear || weekStart.After(calendar.AddWeeks(s.Clock.Now(), 1)) {
 		return nil, apperror.Invalid("weekStart", fmt.Sprintf("must be between the year %d and next week", minYear))
 	}
 	err := database.Transact(ctx, s.DB, func(tx *gorm.DB) error {
@@ -89,13 +91,6 @@ func (s *Service) HandleSessionChange(tx *gorm.DB, change session.Change) error 
 	}
 	if targets != (model.GoalTargets{}) {
 		s.Hub.PublishAfterCommit(tx, []uuid.UUID{change.Session.UserID}, changedMessageType, nil)
-	}
-	return nil
-}
-
-func validateWeekStart(weekStart time.Time) error {
-	if weekStart.Weekday() != time.Monday {
-		return apperror.Invalid("weekStart", "must be a Monday")
 	}
 	return nil
 }

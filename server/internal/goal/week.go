@@ -8,13 +8,12 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"paceflock/server/internal/calendar"
 	"paceflock/server/internal/model"
+	"paceflock/server/internal/validate"
 )
 
-const (
-	daysPerWeek       = 7
-	previousWeekCount = 7
-)
+const previousWeekCount = 7
 
 const sessionsQuery = `
 	SELECT sessions.id, sessions.local_date, sessions.source, sessions.is_plausible, sessions.created_at,
@@ -64,7 +63,7 @@ type WeekResult struct {
 
 // GetWeek returns the week that starts on weekStart, a Monday.
 func (s *Service) GetWeek(ctx context.Context, userID uuid.UUID, weekStart time.Time) (*Week, error) {
-	if err := validateWeekStart(weekStart); err != nil {
+	if err := validate.WeekStart("weekStart", weekStart); err != nil {
 		return nil, err
 	}
 	db := s.DB.WithContext(ctx)
@@ -74,7 +73,7 @@ func (s *Service) GetWeek(ctx context.Context, userID uuid.UUID, weekStart time.
 	}
 	week := &Week{Start: weekStart, GoalTargets: targets}
 
-	if err := db.Raw(sessionsQuery, userID, weekStart, weekStart.AddDate(0, 0, daysPerWeek)).Scan(&week.Sessions).Error; err != nil {
+	if err := db.Raw(sessionsQuery, userID, weekStart, calendar.AddWeeks(weekStart, 1)).Scan(&week.Sessions).Error; err != nil {
 		return nil, fmt.Errorf("list sessions of week: %w", err)
 	}
 	err = db.Model(&model.GoalCelebration{}).Where("user_id = ? AND week_start = ?", userID, weekStart).

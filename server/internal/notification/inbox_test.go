@@ -133,7 +133,7 @@ func TestNotificationLeavesInbox(t *testing.T) {
 		"when its path is deleted": func(_, _ uuid.UUID) error { return notification.DeleteByPath(server.DB, "posts/1") },
 		"after 90 days": func(_, _ uuid.UUID) error {
 			server.Clock.Advance(90*24*time.Hour + time.Second)
-			return server.Jobs.RunPeriodic(t.Context(), "notification.delete-expired")
+			return server.Jobs.RunPeriodic(t.Context(), "notification.delete_expired")
 		},
 	}
 	for name, runAction := range actions {

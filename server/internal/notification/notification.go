@@ -60,8 +60,8 @@ type Service struct {
 func NewService(db *gorm.DB, clk clock.Clock, hub *realtime.Hub, runner *jobs.Runner, gateway PushGateway) *Service {
 	s := &Service{db: db, clock: clk, hub: hub, gateway: gateway}
 	s.pushJob = jobs.Register(runner, "notification.push", s.sendPush)
-	runner.RegisterPeriodic("notification.enqueue-missed", time.Minute, s.enqueueMissedPushes)
-	runner.RegisterPeriodic("notification.delete-expired", 24*time.Hour, s.deleteExpired)
+	runner.RegisterPeriodic("notification.enqueue_missed", time.Minute, s.enqueueMissedPushes)
+	runner.RegisterPeriodic("notification.delete_expired", 24*time.Hour, s.deleteExpired)
 	return s
 }
 
@@ -124,6 +124,21 @@ func DeleteByPath(tx *gorm.DB, path string) error {
 func deleteMatching(db *gorm.DB, condition string, value any) error {
 	if err := db.Where(condition, value).Delete(&model.Notification{}).Error; err != nil {
 		return fmt.Errorf("delete notifications: %w", err)
+	}
+	return nil
+}
+
+// DeleteBySubjects withdraws the notifications about each row that the subjects query finds.
+// formatPath gives the Content.Path for a row's ID.
+func DeleteBySubjects(tx, subjects *gorm.DB, formatPath func(uuid.UUID) string) error {
+	var ids []uuid.UUID
+	if err := subjects.Pluck("id", &ids).Error; err != nil {
+		return fmt.Errorf("list subjects of notifications: %w", err)
+	}
+	for _, id := range ids {
+		if err := DeleteByPath(tx, formatPath(id)); err != nil {
+			return err
+		}
 	}
 	return nil
 }

@@ -41,7 +41,7 @@ func TestFailedPushIsRetriedThreeTimesAndThenDropped(t *testing.T) {
 		commitNotification(t, server, newCheer(server.SignUp("Ben")), ana.ID)
 		server.WaitForJobs()
 		server.Clock.Advance(time.Minute)
-		server.RunPeriodicJob("notification.enqueue-missed")
+		server.RunPeriodicJob("notification.enqueue_missed")
 
 		assert.Equal(t, 4, gateway.CountAttempts())
 		assert.Len(t, gateway.ListSent(ana.ID), expectedSentCount)
@@ -59,7 +59,7 @@ func TestPeriodicJobSendsPushMissedWhileRedisWasDown(t *testing.T) {
 	require.Empty(t, gateway.ListSent(ana.ID))
 
 	server.Clock.Advance(time.Minute)
-	server.RunPeriodicJob("notification.enqueue-missed")
+	server.RunPeriodicJob("notification.enqueue_missed")
 
 	assert.Len(t, gateway.ListSent(ana.ID), 1)
 }

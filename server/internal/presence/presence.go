@@ -28,15 +28,15 @@ import (
 const (
 	// Timeout is the time after the last update at which a user stops being active.
 	Timeout = 60 * time.Second
-	// ExpiryJob is the periodic job that announces timeouts.
-	ExpiryJob = "presence.expire"
+	// ExpiryJobName is the periodic job that announces timeouts.
+	ExpiryJobName = "presence.expire"
 
 	expiryPeriod = 5 * time.Second
 	maxElapsedS  = 7 * 24 * 3600
 
-	updateMessage  = "presence.update"
-	changedMessage = "presence.changed"
-	resetMessage   = "presence.reset"
+	updateMessageType  = "presence.update"
+	changedMessageType = "presence.changed"
+	resetMessageType   = "presence.reset"
 )
 
 // Service stores and distributes presence.
@@ -51,9 +51,9 @@ type Service struct {
 // messages and its job.
 func NewService(db *gorm.DB, client *redis.Client, prefix string, hub *realtime.Hub, runner *jobs.Runner, clk clock.Clock) *Service {
 	s := &Service{db: db, hub: hub, clock: clk, store: store{redis: client, prefix: prefix + ":presence:", clock: clk}}
-	realtime.RegisterHandler(hub, updateMessage, s.ApplyUpdate)
-	realtime.RegisterFilter(hub, changedMessage, s.filterRecipients)
-	runner.RegisterPeriodic(ExpiryJob, expiryPeriod, s.announceTimeouts)
+	realtime.RegisterHandler(hub, updateMessageType, s.ApplyUpdate)
+	realtime.RegisterFilter(hub, changedMessageType, s.filterRecipients)
+	runner.RegisterPeriodic(ExpiryJobName, expiryPeriod, s.announceTimeouts)
 	return s
 }
 
@@ -134,7 +134,7 @@ func (s *Service) HandleProfileUpdate(tx *gorm.DB, previous, updated *model.User
 
 // HandleBlockChange is a privacy.BlockHook. It makes the devices of both users refetch presence.
 func (s *Service) HandleBlockChange(tx *gorm.DB, change privacy.BlockChange) error {
-	s.hub.PublishAfterCommit(tx, []uuid.UUID{change.BlockerID, change.BlockedID}, resetMessage, nil)
+	s.hub.PublishAfterCommit(tx, []uuid.UUID{change.BlockerID, change.BlockedID}, resetMessageType, nil)
 	return nil
 }
 

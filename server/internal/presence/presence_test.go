@@ -56,8 +56,8 @@ func TestTimeoutIsAnnouncedOnce(t *testing.T) {
 	f := newActiveFixture(t)
 	f.server.Clock.Advance(presence.Timeout)
 
-	f.server.RunPeriodicJob(presence.ExpiryJob)
-	f.server.RunPeriodicJob(presence.ExpiryJob)
+	f.server.RunPeriodicJob(presence.ExpiryJobName)
+	f.server.RunPeriodicJob(presence.ExpiryJobName)
 
 	assert.False(t, receivePresence(f.benSocket).Active)
 	assert.Empty(t, f.benSocket.Drain())
@@ -72,7 +72,7 @@ func TestUpdateRestartsTheTimeout(t *testing.T) {
 	receivePresence(f.benSocket)
 
 	f.server.Clock.Advance(50 * time.Second)
-	f.server.RunPeriodicJob(presence.ExpiryJob)
+	f.server.RunPeriodicJob(presence.ExpiryJobName)
 
 	assert.Empty(t, f.benSocket.Drain())
 	require.Len(t, listPresence(f.ben), 1)

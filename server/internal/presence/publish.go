@@ -68,7 +68,7 @@ func (s *Service) publishToCrew(ctx context.Context, crewID uuid.UUID, message a
 	if err != nil {
 		return err
 	}
-	return s.hub.Publish(ctx, memberIDs, changedMessage, message)
+	return s.hub.Publish(ctx, memberIDs, changedMessageType, message)
 }
 
 // filterRecipients runs at delivery, so a message that is in flight during a removal, a block or a

@@ -157,7 +157,7 @@ func TestBlockInEitherDirectionHidesPresence(t *testing.T) {
 			blocker, blocked = blocked, blocker
 		}
 
-		blocker.Put("/blocks/"+blocked.ID.String(), nil).RequireStatus(http.StatusNoContent)
+		blocker.BlockUser(blocked)
 		f.sendPosition(farPosition)
 
 		apitest.Receive[apitest.JSON](f.benSocket, "presence.reset")

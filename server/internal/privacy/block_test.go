@@ -15,10 +15,6 @@ import (
 	"paceflock/server/internal/privacy"
 )
 
-func blockUser(blocker, blocked *apitest.Client) {
-	blocker.Put(getBlockPath(blocked), nil).RequireStatus(http.StatusNoContent)
-}
-
 func unblockUser(blocker, blocked *apitest.Client) {
 	blocker.Delete(getBlockPath(blocked)).RequireStatus(http.StatusNoContent)
 }
@@ -27,7 +23,7 @@ func TestBlockHidesSessionsInBothDirections(t *testing.T) {
 	_, ana, ben := setUpUsers(t)
 	anaRun, benRun := shareShortRun(ana, oapi.SessionVisibilityPublic), shareShortRun(ben, oapi.SessionVisibilityPublic)
 
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
 
 	requireSessionStatus(ben, anaRun.ID, http.StatusNotFound)
 	requireSessionStatus(ana, benRun.ID, http.StatusNotFound)
@@ -36,7 +32,7 @@ func TestBlockHidesSessionsInBothDirections(t *testing.T) {
 func TestUnblockRestoresVisibility(t *testing.T) {
 	_, ana, ben := setUpUsers(t)
 	run := shareShortRun(ana, oapi.SessionVisibilityPublic)
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
 
 	unblockUser(ana, ben)
 
@@ -46,7 +42,7 @@ func TestUnblockRestoresVisibility(t *testing.T) {
 func TestBlockedUserCannotRemoveBlock(t *testing.T) {
 	_, ana, ben := setUpUsers(t)
 	run := shareShortRun(ana, oapi.SessionVisibilityPublic)
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
 
 	unblockUser(ben, ana)
 
@@ -55,16 +51,16 @@ func TestBlockedUserCannotRemoveBlock(t *testing.T) {
 
 func TestBlockListOmitsBlocksByOthers(t *testing.T) {
 	_, ana, ben := setUpUsers(t)
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
 
 	assert.Empty(t, apitest.Decode[oapi.BlockedUserPage](ben.Get("/blocks")).Items)
 }
 
 func TestBlockListIsPagedLatestFirst(t *testing.T) {
 	server, ana, ben := setUpUsers(t)
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
 	server.Clock.Advance(time.Minute)
-	blockUser(ana, server.SignUp("Cleo"))
+	ana.BlockUser(server.SignUp("Cleo"))
 
 	first := apitest.Decode[oapi.BlockedUserPage](ana.Get("/blocks?limit=1"))
 	second := apitest.Decode[oapi.BlockedUserPage](ana.Get("/blocks?limit=1&cursor=" + first.NextCursor.MustGet()))
@@ -88,20 +84,21 @@ func TestReplayedBlockRunsNoHook(t *testing.T) {
 		return nil
 	})
 
-	blockUser(ana, ben)
-	blockUser(ana, ben)
+	ana.BlockUser(ben)
+	ana.BlockUser(ben)
 
 	require.Len(t, changes, 1)
 	assert.Equal(t, privacy.BlockChange{BlockerID: ana.ID, BlockedID: ben.ID, IsAdded: true}, <-changes)
 }
 
-func TestBlockedIDsCoverBothDirections(t *testing.T) {
+func TestHiddenUserIDsCoverBlocksInBothDirections(t *testing.T) {
 	server, ana, ben := setUpUsers(t)
 	cleo := server.SignUp("Cleo")
-	blockUser(ana, ben)
-	blockUser(cleo, ana)
+	ana.BlockUser(ben)
+	cleo.BlockUser(ana)
 
-	ids, err := privacy.ListBlockedIDs(server.DB, ana.ID)
+	var ids []uuid.UUID
+	err := server.DB.Raw("?", privacy.SelectHiddenUserIDs(ana.ID)).Scan(&ids).Error
 
 	require.NoError(t, err)
 	assert.ElementsMatch(t, []uuid.UUID{ben.ID, cleo.ID}, ids)

@@ -35,14 +35,10 @@ func MatchVisibleSession(viewerID uuid.UUID, table string) clause.Expr {
 const blockedIDsQuery = `
 	SELECT blocked_id FROM blocks WHERE blocker_id = ? UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?`
 
-// ListBlockedIDs returns the users who have a block with userID in either direction, for filtering
-// the recipients of a socket message or a notification.
-func ListBlockedIDs(db *gorm.DB, userID uuid.UUID) ([]uuid.UUID, error) {
-	var ids []uuid.UUID
-	if err := db.Raw(blockedIDsQuery, userID, userID).Scan(&ids).Error; err != nil {
-		return nil, fmt.Errorf("list blocked user IDs: %w", err)
-	}
-	return ids, nil
+// SelectHiddenUserIDs returns a subquery of the users whom MatchVisibleUser excludes. An ID may
+// appear more than once.
+func SelectHiddenUserIDs(viewerID uuid.UUID) clause.Expr {
+	return gorm.Expr("SELECT id FROM users WHERE deletion_requested_at IS NOT NULL UNION ALL"+blockedIDsQuery, viewerID, viewerID)
 }
 
 // FindVisibleUser returns a user whom the viewer may see, or a not-found error.

@@ -1,6 +1,7 @@
 package realtime_test
 
 import (
+	"net/http"
 	"testing"
 	"time"
 
@@ -8,6 +9,7 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"paceflock/server/internal/api/oapi"
 	"paceflock/server/internal/apitest"
 	"paceflock/server/internal/app"
 	"paceflock/server/internal/realtime"
@@ -50,14 +52,14 @@ func TestSocketClosesWhenTokenExpires(t *testing.T) {
 	ana.Connect().RequireClose(realtime.CloseUnauthorized)
 }
 
-func TestDisconnectUserClosesSocketsOnAllInstances(t *testing.T) {
+func TestRevocationClosesSocketsOnAllInstances(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	ana := server.SignUp("Ana")
 	local, remote := ana.Connect(), ana.WithServer(server.StartInstance()).Connect()
 	otherUserSocket := server.SignUp("Ben").Connect()
 
-	require.NoError(t, server.Hub.DisconnectUser(t.Context(), ana.ID))
+	ana.Post("/auth/logout", oapi.RefreshTokenInput{RefreshToken: ana.RefreshToken}).RequireStatus(http.StatusNoContent)
 
 	local.RequireClose(realtime.CloseUnauthorized)
 	remote.RequireClose(realtime.CloseUnauthorized)

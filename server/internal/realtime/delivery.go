@@ -78,7 +78,7 @@ func (h *Hub) deliverEnvelope(ctx context.Context, payload string) (err error) {
 	}
 	if e.IsDisconnect {
 		h.visitConnections(e.UserIDs, func(c *connection) {
-			if e.FamilyID == uuid.Nil || e.FamilyID == c.identity.FamilyID {
+			if e.FamilyID == c.identity.FamilyID {
 				c.close(newCloseError(CloseUnauthorized, "the access token was revoked"))
 			}
 		})

@@ -17,7 +17,7 @@ type envelope struct {
 	Type         string          `json:"type,omitempty"`
 	Message      json.RawMessage `json:"message,omitempty"`
 	IsDisconnect bool            `json:"isDisconnect,omitempty"`
-	// FamilyID restricts a disconnect request to one device.
+	// FamilyID selects the device of a disconnect request.
 	FamilyID uuid.UUID `json:"familyId,omitzero"`
 }
 
@@ -39,13 +39,7 @@ func (h *Hub) PublishAfterCommit(tx *gorm.DB, userIDs []uuid.UUID, messageType s
 	database.AfterCommit(tx, func(ctx context.Context) error { return h.Publish(ctx, userIDs, messageType, fields) })
 }
 
-// DisconnectUser closes the user's sockets on all instances with CloseUnauthorized. A device that
-// is still signed in then reconnects.
-func (h *Hub) DisconnectUser(ctx context.Context, userID uuid.UUID) error {
-	return h.DisconnectDevice(ctx, userID, uuid.Nil)
-}
-
-// DisconnectDevice is like DisconnectUser for the sockets of one token family.
+// DisconnectDevice closes the sockets of one token family on all instances with CloseUnauthorized.
 func (h *Hub) DisconnectDevice(ctx context.Context, userID, familyID uuid.UUID) error {
 	return h.publishEnvelope(ctx, envelope{UserIDs: []uuid.UUID{userID}, IsDisconnect: true, FamilyID: familyID})
 }

@@ -107,7 +107,7 @@ func TestReportMadeWithoutMailIsSentOnceMailIsConfigured(t *testing.T) {
 
 func TestUserWhoBlockedReporterCanBeReported(t *testing.T) {
 	f := setUpFixture(t)
-	f.author.Put("/blocks/"+f.reporter.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	f.author.BlockUser(f.reporter)
 
 	f.reportAuthor("")
 

@@ -92,10 +92,6 @@ func selectRanked(db, entries *gorm.DB, rank clause.Expr) *gorm.DB {
 func countEntries(viewerID uuid.UUID, condition clause.Expr) clause.Expr {
 	return gorm.Expr(`(
 		(SELECT coalesce(sum(entry_count), 0) FROM leaderboard_histogram WHERE ?) -
-		(SELECT count(*) FROM leaderboard_entries WHERE ? AND user_id = ANY (ARRAY(
-			SELECT id FROM users WHERE deletion_requested_at IS NOT NULL
-			UNION ALL SELECT blocked_id FROM blocks WHERE blocker_id = ?
-			UNION ALL SELECT blocker_id FROM blocks WHERE blocked_id = ?
-		)))
-	)`, condition, condition, viewerID, viewerID)
+		(SELECT count(*) FROM leaderboard_entries WHERE ? AND user_id = ANY (ARRAY(?)))
+	)`, condition, condition, privacy.SelectHiddenUserIDs(viewerID))
 }

@@ -70,7 +70,7 @@ func TestHiddenUsersLeaveNoGapInTheRanks(t *testing.T) {
 	f.postRun(deleted, route.ID, 710)
 	f.postRun(f.ben, route.ID, 720)
 
-	blocker.Put("/blocks/"+f.ben.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	blocker.BlockUser(f.ben)
 	f.updateUser(deleted, "deletion_requested_at", f.Clock.Now())
 
 	board := getLeaderboard(f.ben, route.ID)

@@ -129,7 +129,7 @@ func TestBlockHidesPublicRoutes(t *testing.T) {
 	f := newFixture(t)
 	route := createRoute(f.ana, true)
 
-	f.ana.Put("/blocks/"+f.ben.ID.String(), nil).RequireStatus(http.StatusNoContent)
+	f.ana.BlockUser(f.ben)
 
 	f.requireHidden(f.ben, route.ID)
 }

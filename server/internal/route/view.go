@@ -95,3 +95,8 @@ func (s *Service) Get(ctx context.Context, viewerID, routeID uuid.UUID) (*View, 
 	}
 	return view, nil
 }
+
+// DecodeLine returns the points of a view from Get, with their altitudes.
+func (v *View) DecodeLine() (track.Track, error) {
+	return decodeGeometry(v.RouteGeometry)
+}

@@ -20,7 +20,7 @@ import (
 	"paceflock/server/internal/realtime"
 )
 
-const changedMessage = "subscription.changed"
+const changedMessageType = "subscription.changed"
 
 // Service verifies receipts and keeps subscriptions current.
 type Service struct {
@@ -129,7 +129,7 @@ func (s *Service) changeSubscriptions(ctx context.Context, userID uuid.UUID, cha
 			return fmt.Errorf("update users.premium: %w", result.Error)
 		}
 		if result.RowsAffected > 0 {
-			s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessage, nil)
+			s.Hub.PublishAfterCommit(tx, []uuid.UUID{userID}, changedMessageType, nil)
 		}
 		return nil
 	})

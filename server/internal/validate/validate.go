@@ -1,4 +1,4 @@
-// Package validate holds the rules for users' text that an OpenAPI schema cannot express.
+// Package validate holds the rules for input that an OpenAPI schema cannot express.
 package validate
 
 import (
