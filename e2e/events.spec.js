@@ -78,7 +78,7 @@ test('an attendee sees a cancellation at once, and finds it in the inbox', async
   await expect(page.getByText('This event was cancelled.')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Notifications, 1 unread').click();
-  await page.getByRole('button', { name: 'Cancelled: Social 5K' }).click();
+  await page.getByRole('button', { name: 'Canceled: Social 5K' }).click();
   await expect(page.getByText('This event was cancelled.')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();

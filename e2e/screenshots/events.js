@@ -102,7 +102,7 @@ test('a host with long texts cancels', async ({ openApp, capture }) => {
 test('inbox', async ({ openApp, capture }) => {
   const { page } = await openApp({ user: await getDemoUser() });
   await page.getByRole('button', { name: 'Notifications' }).click();
-  await expect(page.getByText('Cancelled: Sunrise hill repeats')).toBeAttached();
+  await expect(page.getByText('Canceled: Sunrise hill repeats')).toBeAttached();
   await capture('notifications');
 
   const newcomer = await openApp({ user: await createUser() });

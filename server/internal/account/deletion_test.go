@@ -107,7 +107,7 @@ func TestDeletionCancelsGroupRunWithNotice(t *testing.T) {
 
 	inbox := notificationtest.ListInbox(ben)
 	require.Len(t, inbox, 1)
-	assert.Equal(t, "Cancelled: Hill repeats", inbox[0].Title)
+	assert.Equal(t, "Canceled: Hill repeats", inbox[0].Title)
 }
 
 func TestDeletionMakesCrewmatesReloadFeed(t *testing.T) {

@@ -105,7 +105,7 @@ func (s *Service) announceCancellations(tx *gorm.DB, actorID uuid.UUID, events [
 		}
 		content := notification.Content{
 			Kind:  notification.KindEventCancelled,
-			Title: "Cancelled: " + event.Title,
+			Title: "Canceled: " + event.Title,
 			Body:  "It was planned for " + start + ".",
 		}
 		if err := s.notifyParticipants(tx, actorID, event, content); err != nil {

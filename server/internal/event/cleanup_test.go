@@ -77,7 +77,7 @@ func TestCrewDeletionNotifiesAttendees(t *testing.T) {
 
 	ana.Delete(getCrewPath(crewID)).RequireStatus(http.StatusNoContent)
 
-	assert.Equal(t, []string{"Cancelled: Social 5K"}, listNotificationTitles(ben))
+	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(ben))
 }
 
 func TestAccountDeletionCancelsHostedEventsAndDeletesRsvps(t *testing.T) {
@@ -92,6 +92,6 @@ func TestAccountDeletionCancelsHostedEventsAndDeletesRsvps(t *testing.T) {
 		return server.Services.Events.HandleAccountDeletion(tx, ana.ID)
 	}))
 
-	assert.Equal(t, []string{"Cancelled: Social 5K"}, listNotificationTitles(ben))
+	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(ben))
 	assert.Zero(t, getEvent(ben, attended).GoingCount)
 }

@@ -101,7 +101,7 @@ func TestCancelOfLaterWeeksEndsSeriesAndNotifiesTheirAttendees(t *testing.T) {
 	advanceWeeks(server, 1)
 
 	assert.Equal(t, []string{"Oct 10 08:00"}, listScheduledStarts(t, ana))
-	assert.Equal(t, []string{"Cancelled: Social 5K"}, listNotificationTitles(ben))
+	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(ben))
 }
 
 func TestNearbyListsNextWeekOfSeriesThatIsNotCancelled(t *testing.T) {

@@ -80,7 +80,7 @@ func TestOnlyHostAndCrewOwnerCanChangeEvent(t *testing.T) {
 	member.Post(path+"/cancel", nil).RequireError(http.StatusForbidden, "not_event_host")
 	owner.Post(path+"/cancel", nil).RequireStatus(http.StatusOK)
 
-	assert.Equal(t, []string{"Cancelled: Social 5K"}, listNotificationTitles(host))
+	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(host))
 }
 
 func TestCancelReachesEveryAttendeeOnceByPushAndSocket(t *testing.T) {
@@ -101,7 +101,7 @@ func TestCancelReachesEveryAttendeeOnceByPushAndSocket(t *testing.T) {
 
 	assert.Equal(t, event.ID, apitest.Receive[oapi.EventMessage](socket, "event.cancelled").EventID)
 	require.Len(t, gateway.ListSent(ben.ID), 1)
-	assert.Equal(t, "Cancelled: Social 5K", gateway.ListSent(ben.ID)[0].Title)
+	assert.Equal(t, "Canceled: Social 5K", gateway.ListSent(ben.ID)[0].Title)
 	assert.Empty(t, listNotificationTitles(cleo))
 }
 
