@@ -108,9 +108,9 @@ func TestReplacementMakesSessionPrivateOnlyWhenEndpointMoves(t *testing.T) {
 func TestUploadResolvesAfterItsSessionIsMergedAgain(t *testing.T) {
 	_, ana := setUpAthlete(t)
 	newSecondPart := func() *sessiontest.Upload {
-		return sessiontest.NewUpload(tracktest.Run(1500, 450), getStart(1).Add(700*time.Second))
+		return sessiontest.NewUpload(tracktest.Run(2000, 600), getStart(1).Add(700*time.Second))
 	}
-	firstPart, imported := newRun(1, 2000, 600), newSecondPart().SetSource(oapi.SessionSourceImport)
+	firstPart, imported := newRun(1, 2100, 630), newSecondPart().SetSource(oapi.SessionSourceImport)
 
 	for _, upload := range []*sessiontest.Upload{firstPart, newSecondPart(), imported, newWatchRun(1, 6000, 1800)} {
 		upload.Send(ana)
