@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Tag } from '../../components/Tag';
 import { formatDate } from '../../format/dates';
+import { formatProgress, getDistanceStatus, getPercent } from '../../format/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
 import { usePalette } from '../../theme/tone';
 import { BarChart } from './BarChart';
 import { AddTargetButton, GoalCard, GoalMetTag } from './GoalCard';
-import { formatProgress, getDistanceStatus, getPercent } from './goalText';
 
 function DailyBars({ goal, todayIndex }) {
   const palette = usePalette();

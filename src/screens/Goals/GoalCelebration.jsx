@@ -7,12 +7,12 @@ import { Card } from '../../components/Card';
 import { Medal } from '../../components/Medal';
 import { Text } from '../../components/Text';
 import { useGoalCelebration } from '../../data/hooks/goals';
+import { formatProgress, formatWeekRange } from '../../format/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { usePlatform } from '../../platformContext';
 import { colors } from '../../theme/colors';
 import { radii, spacing } from '../../theme/metrics';
 import { Confetti } from './Confetti';
-import { formatProgress, formatWeekRange } from './goalText';
 
 function CelebrationDialog({ goal, kinds, onDismiss }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Headline } from '../../components/Headline';
 import { Touchable } from '../../components/Touchable';
 import { useGoal } from '../../data/hooks/goals';
+import { formatDistanceGap, formatPaceGap } from '../../format/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { formatDistanceGap, formatPaceGap } from './goalText';
 
 /** The distance goal takes precedence. Returns null when there is no progress to state. */
 function getProgressText(goal, unitFormat) {

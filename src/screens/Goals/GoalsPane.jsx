@@ -12,11 +12,16 @@ import { Text } from '../../components/Text';
 import { getDayIndex } from '../../data/goals/goalView';
 import { useNow } from '../../data/hooks/clock';
 import { useGoal } from '../../data/hooks/goals';
+import {
+  formatDailyRate,
+  formatDistanceGap,
+  formatProgress,
+  formatWeekRange,
+} from '../../format/goals';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { radii, spacing } from '../../theme/metrics';
 import { DistanceCard } from './DistanceCard';
-import { formatDailyRate, formatDistanceGap, formatProgress, formatWeekRange } from './goalText';
 import { PaceCard } from './PaceCard';
 import { RecentWeeksCard } from './RecentWeeksCard';
 

@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Tag } from '../../components/Tag';
+import { formatPaceGap } from '../../format/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
 import { AddTargetButton, GoalCard, GoalMetTag } from './GoalCard';
-import { formatPaceGap } from './goalText';
 
 export function PaceStatusTag({ goal }) {
   const { t } = useTranslation();

@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../components/Card';
+import { useOpenPane } from '../../components/page/useOpenPane';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Row } from '../../components/Row';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useGoal } from '../../data/hooks/goals';
+import { formatDistanceGap, formatProgress, getPercent } from '../../format/goals';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { GoalMetTag } from './GoalCard';
-import { formatDistanceGap, formatProgress, getPercent } from './goalText';
 import { PaceStatusTag } from './PaceCard';
 
 function DistanceProgress({ goal, session }) {
@@ -58,7 +58,7 @@ function DistanceProgress({ goal, session }) {
 /** What `session` did for this week's goal. It renders nothing for a session of another week. */
 export function SessionGoalCard({ session }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const openPane = useOpenPane();
   const { formatPaceWithUnit } = useUnitFormat();
   const goal = useGoal().data;
   const contribution = goal?.sessions.find(({ id }) => id === session.id);
@@ -68,7 +68,7 @@ export function SessionGoalCard({ session }) {
   if (!hasDistanceGoal && !hasPaceGoal) return null;
 
   function openGoals() {
-    navigation.navigate('Tabs', { screen: 'Training', params: { pane: 'goals' } }, { pop: true });
+    openPane('Training', 'goals');
   }
 
   return (

@@ -8,9 +8,9 @@ import { StatRow } from '../../components/StatRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useSession } from '../../data/hooks/sessions';
+import { getPercent } from '../../format/goals';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
-import { getPercent } from '../Goals/goalText';
 import { PaceGapTag } from '../Planner/PaceGapTag';
 
 export function TargetCard({ plan: { sport, targetDistanceM, targetPaceSPerKm } }) {

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Tag } from '../../components/Tag';
 import { getTimeAheadS } from '../../data/plans/planView';
-import { formatSeconds } from '../Goals/goalText';
+import { formatSeconds } from '../../format/goals';
 
 /** How far `totals`, a distance and a moving time, are ahead of or behind the target pace. */
 export function PaceGapTag({ totals, targetPaceSPerKm }) {

@@ -7,11 +7,11 @@ import { Text } from '../../../components/Text';
 import { isDistanceMet } from '../../../data/goals/goalView';
 import { useGoal } from '../../../data/hooks/goals';
 import { useRecorderState } from '../../../data/hooks/recorder';
+import { formatDistanceGap } from '../../../format/goals';
 import { getPlanTitle } from '../../../format/plans';
 import { useUnitFormat } from '../../../format/useUnitFormat';
 import { colors } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
-import { formatDistanceGap } from '../../Goals/goalText';
 import { PaceGapTag } from '../../Planner/PaceGapTag';
 
 /** The seconds ahead of or behind the pace of `plan`. */

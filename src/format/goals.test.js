@@ -1,4 +1,3 @@
-import { createUnitFormat } from '../../format/units';
 import {
   formatDailyRate,
   formatDistanceGap,
@@ -7,7 +6,8 @@ import {
   formatWeekRange,
   getDistanceStatus,
   getPercent,
-} from './goalText';
+} from './goals';
+import { createUnitFormat } from './units';
 
 const KM = createUnitFormat('km');
 const MI = createUnitFormat('mi');

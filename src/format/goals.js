@@ -1,10 +1,10 @@
 import { addDays } from 'date-fns/addDays';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { DAYS_PER_WEEK, formatDate } from '../../format/dates';
-import { formatDuration } from '../../format/numbers';
-import { i18n } from '../../i18n/i18n';
-import { SUM_TOLERANCE } from '../../track/sumField';
+import { i18n } from '../i18n/i18n';
+import { SUM_TOLERANCE } from '../track/sumField';
+import { DAYS_PER_WEEK, formatDate } from './dates';
+import { formatDuration } from './numbers';
 
 // Progress is rounded down and distance gaps are rounded up, so a goal never looks met before it is.
 
