@@ -51,8 +51,9 @@ CREATE TABLE sessions (
     created_at        timestamptz NOT NULL
 );
 CREATE INDEX sessions_history_idx ON sessions (user_id, started_at DESC, id DESC);
+-- Covers the sums over a user's history, whose rows are spread over as many pages as it has sessions.
 CREATE INDEX sessions_local_date_idx ON sessions (user_id, local_date)
-    INCLUDE (sport, distance_m, moving_time_s, elev_gain_m, is_plausible, visibility);
+    INCLUDE (id, sport, distance_m, moving_time_s, elev_gain_m, avg_pace_s_per_km, is_plausible, visibility);
 CREATE INDEX sessions_rank_idx ON sessions (user_id, sport, distance_m)
     INCLUDE (avg_pace_s_per_km) WHERE is_plausible;
 
@@ -66,7 +67,7 @@ CREATE TABLE session_segments (
     end_s         double precision NOT NULL,
     distance_m    double precision NOT NULL,
     moving_time_s double precision NOT NULL,
-    PRIMARY KEY (session_id, index)
+    PRIMARY KEY (session_id, index) INCLUDE (mode, distance_m, moving_time_s)
 );
 
 -- Every plausible session's fastest times. A personal best is the minimum of these rows.
@@ -79,7 +80,8 @@ CREATE TABLE best_efforts (
     achieved_at  timestamptz NOT NULL,
     PRIMARY KEY (session_id, sport, distance_key)
 );
-CREATE INDEX best_efforts_fastest_idx ON best_efforts (user_id, sport, distance_key, time_s, achieved_at);
+CREATE INDEX best_efforts_fastest_idx ON best_efforts (user_id, sport, distance_key, time_s, achieved_at)
+    INCLUDE (session_id);
 
 -- +goose Down
 DROP TABLE best_efforts, session_segments, track_batches, session_uploads, sessions;

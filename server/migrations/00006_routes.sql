@@ -67,7 +67,7 @@ CREATE TABLE leaderboard_histogram (
     route_id    uuid NOT NULL REFERENCES shared_routes ON DELETE CASCADE,
     time_s      integer NOT NULL,
     entry_count integer NOT NULL,
-    PRIMARY KEY (route_id, time_s)
+    PRIMARY KEY (route_id, time_s) INCLUDE (entry_count)
 );
 
 -- +goose StatementBegin

@@ -73,7 +73,7 @@ func (s *Service) CompareMembers(ctx context.Context, userID, crewID uuid.UUID, 
 	err := db.Raw(comparisonQuery,
 		cmp.Or(sport, track.ModeRun), minPaceDistanceM,
 		weekStart, weekStart.AddDate(0, 0, 6), sport,
-		crewID, privacy.MatchVisibleUser(userID, "users.id"),
+		crewID, privacy.MatchVisibleUser(userID, "crew_members.user_id"),
 	).Scan(&comparison.Rows).Error
 	if err != nil {
 		return Comparison{}, fmt.Errorf("compare members: %w", err)

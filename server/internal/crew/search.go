@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"paceflock/server/internal/apperror"
+	"paceflock/server/internal/crew/membership"
 )
 
 // Get returns a public crew, or one that the user is in.
@@ -31,8 +32,10 @@ func (s *Service) ListOwn(ctx context.Context, userID uuid.UUID) ([]View, error)
 // SearchPublic returns a page of the public crews that the user can join, largest first, and the
 // cursor of the next page.
 func (s *Service) SearchPublic(ctx context.Context, userID uuid.UUID, search, after *string, limit int) ([]View, *string, error) {
-	query := selectViews(s.DB.WithContext(ctx), userID).
-		Where("crews.is_public AND own.user_id IS NULL").
+	const order = "crews.member_count DESC, crews.id DESC"
+	db := s.DB.WithContext(ctx)
+	query := db.Table("crews").Select("id").
+		Where("crews.is_public AND crews.id NOT IN (?)", membership.SelectCrewIDs(userID)).
 		Where("crews.id NOT IN (SELECT crew_id FROM crew_bans WHERE user_id = ?)", userID).
 		Scopes(matchWords("(crews.name || ' ' || crews.description)", search))
 	if after != nil {
@@ -44,7 +47,8 @@ func (s *Service) SearchPublic(ctx context.Context, userID uuid.UUID, search, af
 	}
 
 	var views []View
-	if err := query.Order("crews.member_count DESC, crews.id DESC").Limit(limit + 1).Find(&views).Error; err != nil {
+	// The joins follow the limit, so they run for one page and not for every match.
+	if err := selectViews(db, userID).Where("crews.id IN (?)", query.Order(order).Limit(limit+1)).Order(order).Find(&views).Error; err != nil {
 		return nil, nil, fmt.Errorf("search public crews: %w", err)
 	}
 	if len(views) <= limit {

@@ -59,9 +59,10 @@ func configureConnection(ctx context.Context, conn *pgx.Conn) error {
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
 	// The high cost estimates of PostGIS functions trigger JIT compilation of short queries.
+	// The default random_page_cost models a hard disk, and prefers a table scan to 500 index lookups.
 	// The timeout releases the locks of an instance that freezes or loses its network in a transaction.
 	// It exceeds the time that a job may take to send an email while it holds the email's row.
-	_, err := conn.Exec(ctx, "SET TIME ZONE 'UTC'; SET jit = off; SET idle_in_transaction_session_timeout = '60s'")
+	_, err := conn.Exec(ctx, "SET TIME ZONE 'UTC'; SET jit = off; SET random_page_cost = 1.1; SET idle_in_transaction_session_timeout = '60s'")
 	return err
 }
 

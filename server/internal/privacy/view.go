@@ -114,25 +114,29 @@ func buildView(stored model.Session, circle *model.Circle) (SessionView, error) 
 	if err != nil {
 		return SessionView{}, fmt.Errorf("session %s: %w", stored.ID, err)
 	}
-	// The track can enter the circle where its simplified line only passes it.
-	widened := model.Circle{Lat: circle.Lat, Lng: circle.Lng, RadiusM: circle.RadiusM + stored.DistanceM*maxOutlineErrorRatio}
-	if TouchesCircle(outline, &widened) {
+	if mayEnterCircle(stored, outline, *circle) {
+		totals := roundTotals(stored)
 		view.IsClipped = true
 		view.Polylines = clipTrack(outline, circle).EncodePolylines()
-		view.roundValues()
+		view.StartedAt, view.LocalStartedAt = view.StartedAt.Truncate(startTimeStep), view.LocalStartedAt.Truncate(startTimeStep)
+		view.DistanceM, view.MovingTimeS, view.AvgPaceSPerKm = totals.DistanceM, totals.MovingTimeS, totals.AvgPaceSPerKm
 	}
 	return view, nil
 }
 
-func (v *SessionView) roundValues() {
-	v.StartedAt, v.LocalStartedAt = v.StartedAt.Truncate(startTimeStep), v.LocalStartedAt.Truncate(startTimeStep)
-	v.DistanceM = math.Round(v.DistanceM/distanceStepM) * distanceStepM
-	if v.DistanceM == 0 || v.AvgPaceSPerKm == nil {
-		v.MovingTimeS, v.AvgPaceSPerKm = 0, nil
-		return
+// mayEnterCircle widens circle, because a track can enter it where its outline only passes it.
+func mayEnterCircle(stored model.Session, outline track.Track, circle model.Circle) bool {
+	circle.RadiusM += stored.DistanceM * maxOutlineErrorRatio
+	return TouchesCircle(outline, &circle)
+}
+
+func roundTotals(stored model.Session) model.ClippedSession {
+	totals := model.ClippedSession{SessionID: stored.ID, DistanceM: math.Round(stored.DistanceM/distanceStepM) * distanceStepM}
+	if totals.DistanceM > 0 && stored.AvgPaceSPerKm != nil {
+		paceSPerKm := max(1, math.Round(*stored.AvgPaceSPerKm/paceStepSPerKm)) * paceStepSPerKm
+		totals.MovingTimeS, totals.AvgPaceSPerKm = paceSPerKm*totals.DistanceM/1000, &paceSPerKm
 	}
-	paceSPerKm := max(1, math.Round(*v.AvgPaceSPerKm/paceStepSPerKm)) * paceStepSPerKm
-	v.MovingTimeS, v.AvgPaceSPerKm = paceSPerKm*v.DistanceM/1000, &paceSPerKm
+	return totals
 }
 
 func (v *SessionView) addNewBests(efforts []session.ComparedEffort) {

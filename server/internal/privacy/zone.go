@@ -58,18 +58,13 @@ func HandleSessionChange(tx *gorm.DB, change session.Change) error {
 func saveRoundedTotals(tx *gorm.DB, sessions []model.Session, circle *model.Circle) error {
 	var stale, current []model.ClippedSession
 	for _, stored := range sessions {
-		view, err := buildView(stored, circle)
-		if err != nil {
-			return err
-		}
 		stale = append(stale, model.ClippedSession{SessionID: stored.ID})
-		if view.IsClipped {
-			current = append(current, model.ClippedSession{
-				SessionID:     stored.ID,
-				DistanceM:     view.DistanceM,
-				MovingTimeS:   view.MovingTimeS,
-				AvgPaceSPerKm: view.AvgPaceSPerKm,
-			})
+		outline, err := DecodePolylines(stored.Polylines...)
+		if err != nil {
+			return fmt.Errorf("session %s: %w", stored.ID, err)
+		}
+		if circle != nil && mayEnterCircle(stored, outline, *circle) {
+			current = append(current, roundTotals(stored))
 		}
 	}
 	if err := tx.Delete(&stale).Error; err != nil {

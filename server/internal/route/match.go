@@ -127,22 +127,26 @@ func matchSession(db *gorm.DB, source *model.Session, condition clause.Expr) ([]
 func listCoveredRoutes(db *gorm.DB, source *model.Session, points track.Track, condition clause.Expr) ([]model.Route, error) {
 	var candidates []model.Route
 	// OFFSET 0 sorts before the coverage is computed, which lets LIMIT skip it for the remaining rows.
+	// The second OFFSET is the number of checkpoints that may be missed, so the next miss ends the check.
+	// ST_DWithin keeps an index of the first argument that repeats, which must be the outline.
 	err := db.Raw(`
 		WITH track AS MATERIALIZED (SELECT ST_GeogFromWKB(?) AS outline)
 		SELECT id, sport, polyline, distance_m FROM (
-			SELECT routes.id, routes.sport, shared_routes.polyline, shared_routes.distance_m, checkpoint_polyline
+			SELECT routes.id, routes.sport, shared_routes.polyline, shared_routes.distance_m,
+				ST_LineFromEncodedPolyline(checkpoint_polyline) AS checkpoints
 			FROM routes JOIN shared_routes ON shared_routes.route_id = routes.id
-			WHERE ? AND ST_DWithin(start_point, (SELECT outline FROM track), ?, false)
+			WHERE ? AND ST_DWithin((SELECT outline FROM track), start_point, ?, false)
 				AND routes.sport IN (SELECT mode FROM session_segments WHERE session_id = ?)
 			ORDER BY routes.id IS DISTINCT FROM ?,
 				routes.id NOT IN (SELECT route_id FROM saved_routes WHERE user_id = ?),
 				shared_routes.distance_m DESC, routes.created_at, routes.id
 			OFFSET 0
 		) candidate
-		WHERE (
-			SELECT avg(ST_DWithin(checkpoint.geom::geography, (SELECT outline FROM track), ?, false)::int)
-			FROM ST_DumpPoints(ST_LineFromEncodedPolyline(checkpoint_polyline)) checkpoint
-		) >= ?
+		WHERE NOT EXISTS (
+			SELECT FROM ST_DumpPoints(checkpoints) checkpoint
+			WHERE NOT ST_DWithin((SELECT outline FROM track), checkpoint.geom::geography, ?, false)
+			OFFSET floor(ST_NPoints(checkpoints) * (1 - ?::numeric))
+		)
 		LIMIT ?`,
 		wkb.Value(buildOutline(points)), condition, matching.ToleranceM, source.ID, source.RouteID, source.UserID,
 		matching.ToleranceM, matching.MinCoverage, maxCandidateCount).Scan(&candidates).Error
