@@ -21,7 +21,7 @@ export function UnsavedChangesGuard({ control }) {
       message={t('common.unsaved.message')}
       confirmTitle={t('common.unsaved.confirm')}
       cancelTitle={t('common.unsaved.cancel')}
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirmed={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
   );

@@ -1,4 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { useState } from 'react';
+import { Modal } from 'react-native';
 import { renderComponent } from '../../../dev/testing/renderComponent';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -28,4 +30,27 @@ test('stays open with the reason when the action fails', async () => {
 
   expect(await screen.findByRole('alert')).toHaveTextContent(/needs a connection/);
   expect(onClose).not.toHaveBeenCalled();
+});
+
+test('calls onConfirmed only after iOS has dismissed the modal', async () => {
+  const onConfirmed = jest.fn();
+  function Owner() {
+    const [isOpen, setIsOpen] = useState(true);
+    return (
+      <ConfirmSheet
+        isOpen={isOpen}
+        confirmTitle="Leave"
+        onConfirmed={onConfirmed}
+        onClose={() => setIsOpen(false)}
+      />
+    );
+  }
+  renderComponent(<Owner />);
+
+  await userEvent.press(screen.getByRole('button', { name: 'Leave' }));
+  await waitFor(() => expect(screen.queryByText('Leave')).not.toBeOnTheScreen(), { timeout: 9000 });
+  expect(onConfirmed).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+  expect(onConfirmed).toHaveBeenCalledTimes(1);
 });

@@ -33,7 +33,6 @@ export function CrewMenu({ crew, ...sheetProps }) {
   }
 
   const confirmHandlers = {
-    ownerLeave: chooseOwner,
     leave: () => closeCrewAfter(leaveCrew()),
     delete: () => closeCrewAfter(deleteCrew()),
     async rotate() {
@@ -81,6 +80,7 @@ export function CrewMenu({ crew, ...sheetProps }) {
         kind={confirmationKind}
         name={name}
         onConfirm={confirmHandlers[confirmationKind]}
+        onConfirmed={confirmationKind === 'ownerLeave' ? chooseOwner : undefined}
         onClose={() => setConfirmationKind(null)}
       />
     </>

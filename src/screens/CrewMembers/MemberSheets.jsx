@@ -17,12 +17,8 @@ export function MemberSheets({ crewId, selection, onChange, onTransferred }) {
   const name = user?.displayName;
 
   async function confirmStep() {
-    if (step === 'transfer') {
-      await transferOwnership(user.id);
-      onTransferred?.();
-    } else {
-      await removeMember(user.id);
-    }
+    if (step === 'transfer') await transferOwnership(user.id);
+    else await removeMember(user.id);
     showToast(t(`crews.confirmations.${step}.done`, { name }));
   }
 
@@ -50,6 +46,7 @@ export function MemberSheets({ crewId, selection, onChange, onTransferred }) {
         kind={step === 'menu' ? null : step}
         name={name}
         onConfirm={confirmStep}
+        onConfirmed={step === 'transfer' ? onTransferred : undefined}
         onClose={() => onChange(null)}
       />
     </>

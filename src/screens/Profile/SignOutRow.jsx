@@ -37,7 +37,7 @@ export function SignOutRow() {
           message={t('profile.signOutSheet.recordingMessage')}
           confirmTitle={t('profile.signOutSheet.openRecording')}
           isDestructive={false}
-          onConfirm={() => navigation.navigate('Record')}
+          onConfirmed={() => navigation.navigate('Record')}
           {...sheetProps}
         />
       ) : (
