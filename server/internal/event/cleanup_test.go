@@ -7,11 +7,9 @@ import (
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
 	"paceflock/server/internal/apitest"
 	"paceflock/server/internal/crew/crewtest"
-	"paceflock/server/internal/database"
 )
 
 func removeMember(owner *apitest.Client, crewID uuid.UUID, member *apitest.Client) *apitest.Response {
@@ -80,18 +78,25 @@ func TestCrewDeletionNotifiesAttendees(t *testing.T) {
 	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(ben))
 }
 
-func TestAccountDeletionCancelsHostedEventsAndDeletesRsvps(t *testing.T) {
+func TestAccountDeletionCancelsHostedEvents(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewServer(t)
 	ana, ben := server.SignUp("Ana"), server.SignUp("Ben")
 	attendEvent(createEvent(ana, nil), ben)
-	attended := createEvent(ben, apitest.JSON{"title": "Hill repeats"})
-	attendEvent(attended, ana)
 
-	require.NoError(t, database.Transact(t.Context(), server.DB, func(tx *gorm.DB) error {
-		return server.Services.Events.HandleAccountDeletion(tx, ana.ID)
-	}))
+	ana.Delete("/me").RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []string{"Canceled: Social 5K"}, listNotificationTitles(ben))
-	assert.Zero(t, getEvent(ben, attended).GoingCount)
+}
+
+func TestAccountDeletionDeletesRsvps(t *testing.T) {
+	t.Parallel()
+	server := apitest.NewServer(t)
+	ana, ben := server.SignUp("Ana"), server.SignUp("Ben")
+	event := createEvent(ben, nil)
+	attendEvent(event, ana)
+
+	ana.Delete("/me").RequireStatus(http.StatusOK)
+
+	assert.Zero(t, getEvent(ben, event).GoingCount)
 }

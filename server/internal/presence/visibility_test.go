@@ -112,7 +112,7 @@ func TestPublicCrewReceivesPositionOnlyAfterOptIn(t *testing.T) {
 	assert.Equal(t, &farPosition, receivePresence(socket).Position)
 }
 
-func TestPositionInsideZoneIsNeitherSentNorStored(t *testing.T) {
+func TestPositionInsideZoneIsNotSent(t *testing.T) {
 	t.Parallel()
 	f := newFixture(t)
 	privacytest.SetHomeZone(t, f.server, f.ana)
@@ -122,7 +122,16 @@ func TestPositionInsideZoneIsNeitherSentNorStored(t *testing.T) {
 	received := receivePresence(f.benSocket)
 	assert.True(t, received.Active)
 	assert.Nil(t, received.Position)
+}
+
+func TestPositionInsideZoneIsNotStored(t *testing.T) {
+	t.Parallel()
+	f := newFixture(t)
+	privacytest.SetHomeZone(t, f.server, f.ana)
+	f.sendPosition(homePosition)
+
 	f.ana.Patch("/me", apitest.JSON{"privacyZone": nil}).RequireStatus(http.StatusOK)
+
 	assert.Nil(t, listPresence(f.ben)[0].Position)
 }
 
