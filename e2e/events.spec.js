@@ -1,12 +1,9 @@
+import { getButton } from './support/controls';
 import { createCrew } from './support/crews';
 import { attendEvent, createEvent, openEventsPane } from './support/events';
 import { expect, test } from './support/fixtures';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('acceptance 8: the second user to tap Going on an event for one sees "Event full"', async ({
   openApp,
@@ -16,14 +13,14 @@ test('acceptance 8: the second user to tap Going on an event for one sees "Event
   const second = await openApp({ user: await createUser() });
   await first.openLink(`paceflock://events/${event.id}`);
   await second.openLink(`paceflock://events/${event.id}`);
-  await expect(second.page.getByText('1 place left')).toBeVisible();
+  await expect(second.page.getByText('1 spot left')).toBeVisible();
 
   await getButton(first.page, 'Going').click();
   await expect(first.page.getByText('You’re going')).toBeVisible();
   await getButton(second.page, 'Going').click();
 
   await expect(second.page.getByRole('alert')).toHaveText('Event full');
-  await expect(second.page.getByText('No places left')).toBeVisible();
+  await expect(second.page.getByText('No spots left')).toBeVisible();
   await expect(getButton(second.page, 'Ana Lind')).toBeVisible();
 });
 
@@ -75,11 +72,11 @@ test('an attendee sees a cancellation at once, and finds it in the inbox', async
   await getButton(host.page, 'Cancel event').click();
   await getButton(host.page, 'Yes, cancel').click();
 
-  await expect(page.getByText('This event was cancelled.')).toBeVisible();
+  await expect(page.getByText('This event was canceled.')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Notifications, 1 unread').click();
   await page.getByRole('button', { name: 'Canceled: Social 5K' }).click();
-  await expect(page.getByText('This event was cancelled.')).toBeVisible();
+  await expect(page.getByText('This event was canceled.')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Notifications')).toBeVisible();

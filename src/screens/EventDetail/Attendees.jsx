@@ -16,7 +16,7 @@ import { useAttendees } from '../../data/hooks/events';
 const STACKED_AVATAR_COUNT = 3;
 const ROW_HEIGHT = 50;
 
-/** How many are going, the places left, and the RSVP list. */
+/** How many are going, the spots left, and the RSVP list. */
 export function Attendees({ event }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -38,7 +38,7 @@ export function Attendees({ event }) {
         </Text>
         {isLimitShown && (
           <Text variant="caption" color="muted">
-            {t('events.detail.placesLeft', { count: getRemainingCapacity(event) })}
+            {t('events.detail.spotsLeft', { count: getRemainingCapacity(event) })}
           </Text>
         )}
       </Row>
