@@ -74,7 +74,7 @@ test('a host with long texts cancels', async ({ openApp, capture }) => {
     title: 'The midwinter coast-to-coast charity ride for the lifeboat station',
     meetLabel: 'The second bench behind the old boathouse on the north bank',
     sport: 'ride',
-    meetLat: 39.3,
+    meetLat: 39.752,
     meetLng: -104.99,
     targetDistanceM: 999_000,
     targetPaceSPerKm: 150,

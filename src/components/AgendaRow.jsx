@@ -4,6 +4,7 @@ import { formatDate } from '../format/dates';
 import { modeColors } from '../theme/colors';
 import { radii, spacing } from '../theme/metrics';
 import { createStylesHook, usePalette } from '../theme/tone';
+import { useIsNarrow } from './page/useIsNarrow';
 import { Row } from './Row';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function AgendaRow({
 }) {
   const styles = useStyles();
   const palette = usePalette();
+  const isNarrow = useIsNarrow();
   const markColor = isPast ? palette.neutralGraphic : modeColors[sport];
   return (
     <Row gap={10}>
@@ -44,8 +46,9 @@ export function AgendaRow({
             <Text variant="caption" color="muted">
               {subtitle}
             </Text>
+            {isNarrow && trailing && <View style={styles.stackedTag}>{trailing}</View>}
           </View>
-          {trailing || (!action && <ChevronRight size={18} color={palette.muted} />)}
+          {!isNarrow && (trailing || (!action && <ChevronRight size={18} color={palette.muted} />))}
         </Touchable>
         {action}
       </Row>
@@ -74,4 +77,5 @@ const useStyles = createStylesHook((palette) => ({
   },
   sportMark: { alignSelf: 'stretch', width: 5, borderRadius: radii.full },
   texts: { flex: 1 },
+  stackedTag: { alignSelf: 'flex-start', marginTop: 6 },
 }));

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/metrics';
+import { useIsNarrow } from './page/useIsNarrow';
 import { Text } from './Text';
 
 // Advance widths of Inter ExtraBold with tabular digits and our tracking, in em.
@@ -21,6 +22,7 @@ function getColumnWidthEm(value) {
  * size, which drops below `fontSize` only as far as long values such as `12:34:56` need.
  */
 export function StatRow({ stats, fontSize = 32, style }) {
+  const isNarrow = useIsNarrow();
   const [rowWidth, setRowWidth] = useState(0);
   const columnWidthsEm = stats.map((stat) => getColumnWidthEm(stat.value));
   const totalWidthEm = columnWidthsEm.reduce((sum, widthEm) => sum + widthEm, 0);
@@ -41,7 +43,11 @@ export function StatRow({ stats, fontSize = 32, style }) {
           aria-label={`${label}: ${value}`}
           style={{ flex: columnWidthsEm[index] }}
         >
-          <Text variant="caption" color="muted" style={styles.label}>
+          <Text
+            variant="caption"
+            color="muted"
+            style={[styles.label, isNarrow && styles.narrowLabel]}
+          >
             {label}
           </Text>
           <Text
@@ -62,4 +68,5 @@ export function StatRow({ stats, fontSize = 32, style }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: COLUMN_GAP },
   label: { marginRight: -spacing.sm, marginBottom: 2 },
+  narrowLabel: { fontSize: 12 },
 });

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { palettes } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 import { ToneContext } from '../../theme/tone';
-import { HeaderGlow } from '../Gradients';
+import { EdgeFade, HeaderGlow } from '../Gradients';
 import { OfflineBanner } from '../state/OfflineBanner';
 import { useIsOnline } from '../state/useIsOnline';
 
@@ -50,6 +50,7 @@ export function Screen({
         <View style={styles.backdrop}>{backdrop}</View>
         <View style={[styles.page, { paddingTop: safeArea.top - contentInsets.top }]}>
           <ContentInsetsContext value={contentInsets}>{children}</ContentInsetsContext>
+          {footer && <EdgeFade edge="bottom" color={palettes[tone].page} height={spacing.lg} />}
         </View>
         {footer && (
           <View style={[styles.footer, { paddingBottom: Math.max(footerInset, spacing.md) }]}>

@@ -1,4 +1,5 @@
 import { radii } from '../../theme/metrics';
+import { CardSkeleton, StatsSkeleton } from '../state/contentSkeletons';
 import { Skeleton } from '../state/Skeleton';
 
 export function SessionSkeleton() {
@@ -7,8 +8,8 @@ export function SessionSkeleton() {
       <Skeleton height={210} radius={radii.card} />
       <Skeleton height={16} width="55%" />
       <Skeleton height={36} width="80%" />
-      <Skeleton height={58} />
-      <Skeleton height={86} radius={radii.card} count={3} />
+      <StatsSkeleton />
+      <CardSkeleton height={140} count={2} />
     </>
   );
 }

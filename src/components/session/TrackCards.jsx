@@ -1,8 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useTranslation } from 'react-i18next';
-import { radii } from '../../theme/metrics';
+import { CardSkeleton } from '../state/contentSkeletons';
 import { Notice } from '../state/Notice';
-import { Skeleton } from '../state/Skeleton';
 import { SessionElevation } from './SessionElevation';
 import { SplitsCard } from './SplitsCard';
 
@@ -26,5 +25,5 @@ export function TrackCards({ session, query }) {
     const action = { title: t('common.retry'), onPress: () => query.refetch() };
     return <Notice color="danger" message={t('sessions.trackError')} action={action} />;
   }
-  return <Skeleton height={240} radius={radii.card} count={2} />;
+  return <CardSkeleton height={240} count={2} />;
 }

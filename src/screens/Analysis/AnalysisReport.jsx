@@ -9,15 +9,15 @@ import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { SportSwitch } from '../../components/SportFilters';
+import { CardSkeleton, StatsSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { StatRow } from '../../components/StatRow';
 import { useAnalysis } from '../../data/hooks/analysis';
 import { formatNumber } from '../../format/numbers';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { colors } from '../../theme/colors';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { getAveragePaceSPerKm } from '../../track/pace';
 import { PredictionsCard } from './PredictionsCard';
 import { ProgressionCard } from './ProgressionCard';
@@ -66,8 +66,8 @@ function AnalysisCards({ analysis: { weeks, progression, predictions }, sport })
 function AnalysisSkeleton() {
   return (
     <>
-      <Skeleton height={62} style={styles.totals} />
-      <Skeleton height={340} radius={radii.card} count={2} />
+      <StatsSkeleton />
+      <CardSkeleton height={340} count={2} />
     </>
   );
 }

@@ -10,9 +10,9 @@ import { PagedList } from '../../components/page/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SessionRow } from '../../components/session/SessionRow';
 import { SportChips } from '../../components/SportFilters';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { Notice } from '../../components/state/Notice';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useAccount } from '../../data/accountContext';
 import { useAthleteSessions } from '../../data/hooks/privacy';
 import { sumTotals } from '../../data/sessions/sessionTotals';
@@ -61,7 +61,7 @@ export function AthleteContent({ athlete, onRefresh }) {
       header={header}
       renderItem={renderSession}
       onRefresh={() => Promise.all([onRefresh(), query.refetch()])}
-      skeleton={<Skeleton height={82} count={4} />}
+      skeleton={<RowSkeleton leading="thumbnail" count={4} />}
       empty={
         <EmptyState
           icon={Route}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { Row } from '../../components/Row';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { QueryFallback } from '../../components/state/QueryFallback';
 import { Skeleton } from '../../components/state/Skeleton';
 import { useAthlete } from '../../data/hooks/privacy';
@@ -18,7 +19,7 @@ function AthleteSkeleton() {
         <Skeleton height={28} width="55%" />
       </Row>
       <Skeleton height={98} radius={radii.sheet} style={{ marginVertical: spacing.sm }} />
-      <Skeleton height={82} count={4} />
+      <RowSkeleton leading="thumbnail" count={4} />
     </>
   );
 }

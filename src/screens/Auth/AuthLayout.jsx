@@ -3,15 +3,15 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { EdgeFade } from '../../components/Gradients';
 import { Headline } from '../../components/Headline';
 import { Logo } from '../../components/Logo';
+import { CityArtwork } from '../../components/map/CityArtwork';
 import { Screen, useContentInsets } from '../../components/page/Screen';
 import { ScrollContent } from '../../components/page/ScrollContent';
+import { useIsNarrow } from '../../components/page/useIsNarrow';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
-import { CityArtwork } from './CityArtwork';
 
-const LARGE_HEADLINE_MIN_WIDTH = 360;
 const TRACK_MIN_WINDOW_HEIGHT = 640;
 
 function Hero() {
@@ -34,14 +34,14 @@ function Hero() {
 
 /** The frame of the signed-out screens. The artwork takes the height that the form leaves. */
 export function AuthLayout({ headlineKey, children }) {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   return (
     <Screen tone="dark" isFullBleed hasOfflineBanner={false}>
       <ScrollContent gap={spacing.md} bounces={false} contentStyle={styles.content}>
         <Hero />
         <Headline
           i18nKey={headlineKey}
-          variant={width >= LARGE_HEADLINE_MIN_WIDTH ? 'statLarge' : 'headline'}
+          variant={isNarrow ? 'headline' : 'statLarge'}
           style={styles.headline}
         />
         {children}

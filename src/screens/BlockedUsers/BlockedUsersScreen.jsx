@@ -10,8 +10,8 @@ import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { showToast } from '../../components/state/toast';
 import { Text } from '../../components/Text';
 import { useBlockedUsers, usePrivacyActions } from '../../data/hooks/privacy';
@@ -63,7 +63,7 @@ export function BlockedUsersScreen() {
             <Text color="muted">{t('safety.blockedUsers.introduction')}</Text>
           </View>
         }
-        skeleton={<Skeleton height={60} count={3} />}
+        skeleton={<RowSkeleton count={3} />}
         empty={
           <EmptyState
             icon={ShieldCheck}

@@ -10,8 +10,8 @@ import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { Row } from '../../components/Row';
 import { SportChips } from '../../components/SportFilters';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { useCrewComparison } from '../../data/hooks/crews';
@@ -78,7 +78,7 @@ function Comparison({ crew }) {
         keyExtractor={(row) => row.user.id}
         ItemSeparatorComponent={null}
         renderItem={({ item }) => <ComparisonRow row={item} topRow={rows[0]} sport={sport} />}
-        skeleton={<Skeleton count={8} height={46} />}
+        skeleton={<RowSkeleton count={8} />}
         empty={
           <EmptyState
             icon={Trophy}

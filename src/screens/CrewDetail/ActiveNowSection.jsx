@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/state/Skeleton';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { useIsOnline } from '../../components/state/useIsOnline';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
@@ -18,7 +18,7 @@ function NobodyActive() {
   const { t } = useTranslation();
   const query = usePresenceQuery();
   const isKnown = useIsOnline() && !query.isError;
-  if (query.isLoading) return <Skeleton height={60} />;
+  if (query.isLoading) return <RowSkeleton />;
   return (
     <ListRow
       icon={Radio}

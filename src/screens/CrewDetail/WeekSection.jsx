@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { SectionHeader } from '../../components/SectionHeader';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../data/accountContext';
 import { useUnitFormat } from '../../format/useUnitFormat';
@@ -25,7 +25,7 @@ export function WeekSection({ crewId, query }) {
         title={t('crews.comparison.thisWeek')}
         note={t('crews.comparison.paceColumns', { unit: distanceUnit })}
       />
-      <QueryView query={query} skeleton={<Skeleton count={TOP_ROW_COUNT} height={46} />}>
+      <QueryView query={query} skeleton={<RowSkeleton count={TOP_ROW_COUNT} />}>
         {({ items }) => (
           <View>
             {items

@@ -7,8 +7,8 @@ import { Button } from '../../components/Button';
 import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { showErrorToast, showToast } from '../../components/state/toast';
 import { useCrewActions, useCrewBans } from '../../data/hooks/crews';
 import { formatDate } from '../../format/dates';
@@ -52,7 +52,7 @@ export function CrewBansScreen({ route }) {
         keyExtractor={(ban) => ban.user.id}
         ItemSeparatorComponent={null}
         renderItem={({ item }) => <BanRow key={item.user.id} crewId={crewId} ban={item} />}
-        skeleton={<Skeleton count={3} height={56} />}
+        skeleton={<RowSkeleton count={3} />}
         empty={
           <EmptyState
             icon={UserRoundCheck}

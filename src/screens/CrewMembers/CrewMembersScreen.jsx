@@ -9,8 +9,8 @@ import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { SectionHeader } from '../../components/SectionHeader';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useCrewMembers } from '../../data/hooks/crews';
 import { useActiveCrewmates } from '../../data/hooks/presence';
 import { formatMemberCount } from '../../format/crews';
@@ -71,7 +71,7 @@ function MemberList({ crew, isChoosingOwner }) {
             {...getRowHandlers(member)}
           />
         )}
-        skeleton={<Skeleton count={8} height={56} />}
+        skeleton={<RowSkeleton count={8} />}
         empty={
           <EmptyState
             icon={Search}

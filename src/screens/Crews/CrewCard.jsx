@@ -1,18 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { getCrewAppearance } from '../../components/CrewEmblem';
+import { useIsNarrow } from '../../components/page/useIsNarrow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { formatCrewAccess, formatMemberCount } from '../../format/crews';
 import { colors } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
 
-const MIN_REGULAR_WIDTH = 360;
-
 /** A crew in its own colors. `tag` (`Tag` props) replaces the note on who can join. */
 export function CrewCard({ crew, tag, style, ...cardProps }) {
   const { Icon, gradient } = getCrewAppearance(crew);
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  const isNarrow = useIsNarrow();
   return (
     <Card tone="dark" gradient={gradient} style={[styles.card, style]} {...cardProps}>
       <View>

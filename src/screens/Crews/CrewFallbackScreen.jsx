@@ -3,10 +3,10 @@ import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { useOpenPane } from '../../components/page/useOpenPane';
+import { CardSkeleton, RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
-import { radii } from '../../theme/metrics';
 
 /** The screen while there is no crew to show: a `refusal` (`EmptyState` props), or `query`'s state. */
 export function CrewFallbackScreen({ query, refusal }) {
@@ -14,9 +14,9 @@ export function CrewFallbackScreen({ query, refusal }) {
   const openPane = useOpenPane();
   const skeleton = (
     <>
-      <Skeleton height={160} radius={radii.card} />
+      <CardSkeleton height={160} />
       <Skeleton height={26} width="45%" />
-      <Skeleton count={5} height={60} />
+      <RowSkeleton count={5} />
     </>
   );
 

@@ -11,8 +11,8 @@ import { Headline } from '../../components/Headline';
 import { ListRow } from '../../components/ListRow';
 import { PagedList } from '../../components/page/PagedList';
 import { SectionHeader } from '../../components/SectionHeader';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useCrewActions, usePublicCrews } from '../../data/hooks/crews';
 import { formatInviteCode, parseInviteCode } from '../../format/inviteCode';
 import { spacing } from '../../theme/metrics';
@@ -43,7 +43,7 @@ export function CrewsPane() {
       keyboardDismissMode="on-drag"
       ItemSeparatorComponent={null}
       renderItem={({ item }) => <PublicCrewRow key={item.id} crew={item} />}
-      skeleton={<Skeleton count={3} height={60} />}
+      skeleton={<RowSkeleton leading="tile" count={3} />}
       empty={
         <EmptyState
           icon={search ? Search : Users}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
+import { RowSkeleton, StatsSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -35,7 +36,8 @@ export function EventLoader({ eventId, children }) {
               <>
                 <Skeleton height={200} radius={radii.map} />
                 <Skeleton height={36} width="75%" />
-                <Skeleton height={60} count={4} />
+                <StatsSkeleton />
+                <RowSkeleton count={3} />
               </>
             }
           />

@@ -8,6 +8,7 @@ import { Chip } from '../../components/Chip';
 import { PagedList } from '../../components/page/PagedList';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { Row } from '../../components/Row';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { LocationNotice, LocationPrompt } from '../../components/state/LocationPrompt';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -16,7 +17,7 @@ import { useNearbyEvents, useOwnEvents } from '../../data/hooks/events';
 import { useCurrentLocation } from '../../data/hooks/location';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { radii, spacing } from '../../theme/metrics';
-import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
+import { EventRow } from './EventRow';
 import { EventsHeadline } from './EventsHeadline';
 import { EventsMap, useMapHeight } from './EventsMap';
 
@@ -94,7 +95,7 @@ export function EventsPane() {
       skeleton={
         <>
           <Skeleton height={mapHeight} radius={radii.map} />
-          <Skeleton height={EVENT_ROW_HEIGHT} count={3} />
+          <RowSkeleton leading="tile" count={3} />
         </>
       }
       empty={

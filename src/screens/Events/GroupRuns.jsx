@@ -6,10 +6,10 @@ import { StyleSheet, View } from 'react-native';
 import { ExpandingList } from '../../components/ExpandingList';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
-import { Skeleton } from '../../components/state/Skeleton';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { useGroupRuns } from '../../data/hooks/events';
 import { spacing } from '../../theme/metrics';
-import { EVENT_ROW_HEIGHT, EventRow } from './EventRow';
+import { EventRow } from './EventRow';
 
 /** The section of Crew Detail that lists the crew's upcoming group runs. */
 export function GroupRuns({ crewId, canSchedule }) {
@@ -28,7 +28,7 @@ export function GroupRuns({ crewId, canSchedule }) {
       <ExpandingList
         query={query}
         initialCount={2}
-        skeleton={<Skeleton height={EVENT_ROW_HEIGHT} />}
+        skeleton={<RowSkeleton leading="tile" />}
         empty={
           <ListRow
             icon={CalendarDays}

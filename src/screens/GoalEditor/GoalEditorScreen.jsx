@@ -15,8 +15,8 @@ import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
+import { CardSkeleton } from '../../components/state/contentSkeletons';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { getDistanceRules } from '../../data/api/fieldRules';
@@ -146,7 +146,7 @@ export function GoalEditorScreen() {
     <Screen>
       <ScreenHeader isModal />
       <ScrollContent>
-        <QueryView query={query} skeleton={<Skeleton height={140} count={2} />} />
+        <QueryView query={query} skeleton={<CardSkeleton height={140} count={2} />} />
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Headline } from '../../components/Headline';
 import { ScrollContent } from '../../components/page/ScrollContent';
+import { CardSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
@@ -20,7 +21,7 @@ import {
 } from '../../format/goals';
 import { joinDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { DistanceCard } from './DistanceCard';
 import { PaceCard } from './PaceCard';
 import { RecentWeeksCard } from './RecentWeeksCard';
@@ -87,8 +88,8 @@ function GoalSkeleton() {
     <>
       <Skeleton height={34} width="60%" />
       <Skeleton height={18} width="80%" />
-      <Skeleton height={270} radius={radii.card} />
-      <Skeleton height={144} radius={radii.card} />
+      <CardSkeleton height={270} />
+      <CardSkeleton height={144} />
     </>
   );
 }

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { ChipRow } from '../../components/Chip';
 import { Headline } from '../../components/Headline';
 import { SportChips } from '../../components/SportFilters';
+import { StatsSkeleton } from '../../components/state/contentSkeletons';
 import { ErrorNotice } from '../../components/state/Notice';
-import { Skeleton } from '../../components/state/Skeleton';
 import { StatRow } from '../../components/StatRow';
 import { formatDate } from '../../format/dates';
 import { formatNumber } from '../../format/numbers';
@@ -51,7 +51,7 @@ export function HistoryHeader({ history, filter, onFilterChange }) {
         <Headline i18nKey="history.headline" />
       )}
       {hasContent && <Filters filter={filter} months={months} onChange={onFilterChange} />}
-      {!totals && query.isLoading && <Skeleton height={46} count={2} />}
+      {!totals && query.isLoading && <StatsSkeleton />}
       {shownTotals && (
         <StatRow
           fontSize={24}

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../../components/page/PagedList';
 import { SessionRow } from '../../components/session/SessionRow';
 import { SPORT_ICONS } from '../../components/SportPicker';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useSessionHistory } from '../../data/hooks/sessions';
 import { HistoryHeader } from './HistoryHeader';
 import { insertWeekHeaders } from './insertWeekHeaders';
@@ -56,7 +56,7 @@ export function HistoryPane() {
       renderItem={renderItem}
       onRefresh={history.refresh}
       header={<HistoryHeader history={history} filter={filter} onFilterChange={setFilter} />}
-      skeleton={<Skeleton height={82} count={5} />}
+      skeleton={<RowSkeleton leading="thumbnail" count={6} />}
       empty={<EmptyHistory filter={filter} onClearFilter={() => setFilter(NO_FILTER)} />}
     />
   );

@@ -5,12 +5,11 @@ import { PagedList } from '../../components/page/PagedList';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { useOpenPane } from '../../components/page/useOpenPane';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useNotifications } from '../../data/hooks/notifications';
 import { OpenLinkContext } from '../../openLinkContext';
 import { usePlatform } from '../../platformContext';
-import { radii } from '../../theme/metrics';
 import { NotificationRow } from './NotificationRow';
 import { useUnreadIds } from './useUnreadIds';
 
@@ -35,7 +34,7 @@ export function NotificationsScreen() {
       <ScreenHeader title={t('notifications.title')} />
       <PagedList
         query={query}
-        skeleton={<Skeleton height={86} radius={radii.card} count={5} />}
+        skeleton={<RowSkeleton count={6} />}
         empty={
           <EmptyState
             icon={Bell}

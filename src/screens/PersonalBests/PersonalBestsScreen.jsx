@@ -6,12 +6,12 @@ import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { SportSwitch } from '../../components/SportFilters';
+import { CardSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { useBestEfforts } from '../../data/hooks/sessions';
-import { radii, spacing } from '../../theme/metrics';
+import { spacing } from '../../theme/metrics';
 import { STANDARD_DISTANCES_M } from '../../track/standardDistances';
 import { BestCard } from './BestCard';
 import { UnsetBestCard } from './UnsetBestCard';
@@ -72,7 +72,7 @@ export function PersonalBestsScreen({ navigation }) {
         >
           {t('bests.title')}
         </Text>
-        <QueryView query={query} skeleton={<Skeleton height={122} radius={radii.card} count={4} />}>
+        <QueryView query={query} skeleton={<CardSkeleton height={122} count={4} />}>
           {renderBests}
         </QueryView>
       </ScrollContent>

@@ -2,8 +2,8 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/page/Screen';
 import { ScreenHeader } from '../../components/page/ScreenHeader';
+import { CardSkeleton } from '../../components/state/contentSkeletons';
 import { QueryFallback } from '../../components/state/QueryFallback';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useRetainedValue } from '../../components/state/useRetainedValue';
 import { usePlan } from '../../data/hooks/plans';
 
@@ -22,7 +22,7 @@ export function PlanLoader({ planId, isRetained = false, children }) {
       <ScreenHeader />
       <QueryFallback
         query={query}
-        skeleton={<Skeleton height={112} count={3} />}
+        skeleton={<CardSkeleton height={122} count={3} />}
         icon={CalendarX}
         title={t('plans.missing.title')}
         message={t('plans.missing.message')}

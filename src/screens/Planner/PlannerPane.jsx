@@ -6,9 +6,9 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ScrollContent } from '../../components/page/ScrollContent';
 import { Row } from '../../components/Row';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { ErrorNotice } from '../../components/state/Notice';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useNow } from '../../data/hooks/clock';
 import { usePlans } from '../../data/hooks/plans';
 import { formatIsoDate, getWeekStart } from '../../format/dates';
@@ -79,7 +79,7 @@ export function PlannerPane() {
         contentStyle={styles.content}
         {...scrollProps}
       >
-        <QueryView query={plansQuery} skeleton={<Skeleton height={EVENT_ROW_HEIGHT} count={4} />}>
+        <QueryView query={plansQuery} skeleton={<RowSkeleton leading="tile" count={4} />}>
           {() => (
             <>
               <ErrorNotice

@@ -3,13 +3,14 @@ import MessageCircle from 'lucide-react-native/icons/message-circle';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { ErrorNotice, Notice } from '../../components/state/Notice';
 import { QueryView } from '../../components/state/QueryView';
 import { showErrorToast } from '../../components/state/toast';
 import { useAccount } from '../../data/accountContext';
 import { useComments, useFeedActions } from '../../data/hooks/feed';
-import { CommentRow, CommentSkeleton } from './CommentRow';
+import { CommentRow } from './CommentRow';
 import { useContentMenu } from './useContentMenu';
 
 const MAX_SKELETON_COUNT = 4;
@@ -33,10 +34,7 @@ function EarlierComments({ query, count }) {
     );
   }
   return (
-    <QueryView
-      query={query}
-      skeleton={<CommentSkeleton count={Math.min(count, MAX_SKELETON_COUNT)} />}
-    >
+    <QueryView query={query} skeleton={<RowSkeleton count={Math.min(count, MAX_SKELETON_COUNT)} />}>
       {() =>
         query.hasNextPage && (
           <Button

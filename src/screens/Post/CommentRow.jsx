@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { Row } from '../../components/Row';
 import { ErrorNotice } from '../../components/state/Notice';
-import { Skeleton } from '../../components/state/Skeleton';
 import { useIsOnline } from '../../components/state/useIsOnline';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatTimeAgo } from '../../format/dates';
-import { MIN_TARGET_SIZE, radii, spacing } from '../../theme/metrics';
+import { MIN_TARGET_SIZE, spacing } from '../../theme/metrics';
 import { usePalette } from '../../theme/tone';
 
 const AVATAR_SIZE = 38;
@@ -55,23 +54,10 @@ export function CommentRow({ comment, onOpenAthlete, onOpenMenu, onRetry }) {
   );
 }
 
-export function CommentSkeleton({ count }) {
-  return Array.from({ length: count }, (_, index) => (
-    <Row key={index} gap={spacing.md} style={styles.row}>
-      <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.full} />
-      <View style={[styles.texts, styles.skeletonTexts]}>
-        <Skeleton width="40%" height={14} />
-        <Skeleton width="85%" height={14} />
-      </View>
-    </Row>
-  ));
-}
-
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start', paddingVertical: 10 },
   target: { width: MIN_TARGET_SIZE, height: MIN_TARGET_SIZE },
   texts: { flex: 1, gap: 2 },
-  skeletonTexts: { gap: spacing.sm },
   heading: { paddingRight: spacing.xxl },
   name: { flexShrink: 1 },
   menuButton: { position: 'absolute', top: 0, right: 0, alignItems: 'flex-end', paddingTop: 10 },

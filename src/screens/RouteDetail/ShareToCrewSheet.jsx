@@ -7,10 +7,10 @@ import { Button } from '../../components/Button';
 import { CrewEmblem } from '../../components/CrewEmblem';
 import { useOpenPane } from '../../components/page/useOpenPane';
 import { Sheet } from '../../components/sheet/Sheet';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { ErrorNotice } from '../../components/state/Notice';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { ToggleRow } from '../../components/ToggleRow';
 import { useOwnCrews } from '../../data/hooks/crews';
 import { useRouteActions } from '../../data/hooks/routes';
@@ -46,7 +46,7 @@ function CrewToggles({ route, onFindCrew }) {
   const { t } = useTranslation();
   const query = useOwnCrews();
   return (
-    <QueryView query={query} skeleton={<Skeleton count={2} height={56} />}>
+    <QueryView query={query} skeleton={<RowSkeleton leading="tile" count={2} />}>
       {(crews) =>
         crews.length > 0 ? (
           crews.map((crew) => <CrewToggle key={crew.id} route={route} crew={crew} />)

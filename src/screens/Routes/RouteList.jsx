@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { ExpandingList } from '../../components/ExpandingList';
-import { Skeleton } from '../../components/state/Skeleton';
-import { spacing } from '../../theme/metrics';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { RouteRow } from './RouteRow';
 import { useRouteNavigation } from './useRouteNavigation';
 
@@ -11,7 +10,7 @@ export function RouteList({ getNote, ...listProps }) {
   return (
     <View>
       <ExpandingList
-        skeleton={<Skeleton count={3} height={68} style={{ marginVertical: spacing.xs }} />}
+        skeleton={<RowSkeleton leading="thumbnail" count={3} />}
         renderItem={(route) => (
           <RouteRow
             key={route.id}

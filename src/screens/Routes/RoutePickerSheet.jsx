@@ -5,9 +5,9 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ExpandingList } from '../../components/ExpandingList';
 import { Sheet } from '../../components/sheet/Sheet';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { EmptyState } from '../../components/state/EmptyState';
 import { QueryView } from '../../components/state/QueryView';
-import { Skeleton } from '../../components/state/Skeleton';
 import { Text } from '../../components/Text';
 import { useCurrentLocation } from '../../data/hooks/location';
 import { useCrewRoutes, useNearbyRoutes, useSavedRoutes } from '../../data/hooks/routes';
@@ -32,7 +32,7 @@ function RouteChoices({ routeId, canSelect = () => true, onSelect }) {
   const crews = useCrewRoutes();
   const nearby = useNearbyRoutes(location.searchCenter);
   const sections = listSections({ saved, crews, nearby }, canSelect);
-  const skeleton = <Skeleton count={3} height={56} />;
+  const skeleton = <RowSkeleton leading="tile" count={3} />;
 
   if (sections.length === 0) {
     if (crews.isLoading || nearby.isLoading) return skeleton;
@@ -56,7 +56,7 @@ function RouteChoices({ routeId, canSelect = () => true, onSelect }) {
       <ExpandingList
         query={query}
         initialCount={10}
-        skeleton={<Skeleton height={56} />}
+        skeleton={<RowSkeleton leading="tile" />}
         renderItem={(route) => (
           <RouteRow
             key={route.id}

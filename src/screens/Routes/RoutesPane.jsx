@@ -1,5 +1,6 @@
 import { Headline } from '../../components/Headline';
 import { ScrollContent } from '../../components/page/ScrollContent';
+import { RowSkeleton } from '../../components/state/contentSkeletons';
 import { QueryView } from '../../components/state/QueryView';
 import { Skeleton } from '../../components/state/Skeleton';
 import { useCurrentLocation } from '../../data/hooks/location';
@@ -16,7 +17,7 @@ function RoutesSkeleton() {
       <Skeleton height={24} width="40%" />
       <Skeleton {...CARD_SIZE} radius={radii.sheet} />
       <Skeleton height={24} width="55%" />
-      <Skeleton height={68} count={3} />
+      <RowSkeleton leading="thumbnail" count={3} />
     </>
   );
 }

@@ -41,9 +41,11 @@ export function LocationPlaceholder({ permission, style }) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const reason = permission.isMissing ? permission.foreground : 'searching';
+  // With permission, the panel below has its rows and is taller.
+  const hasRoomForArtwork = !isCompact || permission.isMissing;
   return (
     <ScrollView bounces={false} style={style} contentContainerStyle={styles.content}>
-      <SignalArtwork icon={ICONS[reason]} size={isCompact ? 104 : 200} />
+      {hasRoomForArtwork && <SignalArtwork icon={ICONS[reason]} size={isCompact ? 104 : 200} />}
       <Text role="heading" variant={isCompact ? 'section' : 'title'} align="center">
         {t(`record.location.${reason}.title`)}
       </Text>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EdgeFade } from '../../../components/Gradients';
 import { IconButton } from '../../../components/IconButton';
+import { CityArtwork } from '../../../components/map/CityArtwork';
 import { useContentInsets } from '../../../components/page/Screen';
 import { Row } from '../../../components/Row';
 import { useRecorderState } from '../../../data/hooks/recorder';
@@ -49,6 +50,11 @@ export function RecordMap({ permission, route, routeCoordinates }) {
           onPan={camera.releaseCamera}
         />
       )}
+      {!position && (
+        <View style={styles.backdrop}>
+          <CityArtwork />
+        </View>
+      )}
       <EdgeFade edge="top" color={mapColors.land} height={barBottom} />
       {!position && permission.foreground && (
         <LocationPlaceholder
@@ -80,5 +86,6 @@ export function RecordMap({ permission, route, routeCoordinates }) {
 const styles = StyleSheet.create({
   // The map continues behind the panel's rounded corners.
   area: { flex: 1, marginBottom: -radii.sheet, backgroundColor: mapColors.land },
+  backdrop: { position: 'absolute', inset: 0, opacity: 0.3 },
   bar: { position: 'absolute', left: spacing.page, right: spacing.page, pointerEvents: 'box-none' },
 });

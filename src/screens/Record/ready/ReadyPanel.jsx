@@ -26,11 +26,8 @@ export function ReadyPanel({ mode, details, permission }) {
       footer={
         <>
           <StartButton mode={mode} details={details} permission={permission} />
-          {isOnline ? (
-            <LiveSharingNote />
-          ) : (
-            <FooterNote icon={CloudOff} message={t('record.offlineNote')} />
-          )}
+          {isOnline && !permission.isMissing && <LiveSharingNote />}
+          {!isOnline && <FooterNote icon={CloudOff} message={t('record.offlineNote')} />}
         </>
       }
     >

@@ -30,10 +30,7 @@ const TRACK =
   'M330 272l22-26-14-32 10-30-26 4-42-62-12 10-14-12-22 18c-40-14-106-4-116 34l6 12h-24v36H54' +
   'v22l24 14-6 34-8 40c38-18 78-20 118-2l-2 26 96 8 10-42 12-8-8-36Z';
 
-/**
- * An imaginary city with a finished loop, behind the sign-in screens. It is cropped from the bottom,
- * so that the loop stays below the logo when the form grows.
- */
+/** An imaginary city where no map can be shown, cropped from the bottom. `hasTrack` adds a loop. */
 export function CityArtwork({ hasTrack }) {
   const id = useId();
   return (
