@@ -8,10 +8,10 @@ import (
 
 	"github.com/google/uuid"
 
-	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/model"
 	"paceflock/server/internal/privacy"
 	"paceflock/server/internal/track"
+	"paceflock/server/internal/validate"
 )
 
 // minPaceDistanceM keeps a short sprint from setting the best pace.
@@ -61,8 +61,8 @@ type Comparison struct {
 // CompareMembers compares the week that starts on weekStart. An empty sport counts the distance of
 // every sport and the pace of runs.
 func (s *Service) CompareMembers(ctx context.Context, userID, crewID uuid.UUID, weekStart time.Time, sport track.Mode) (Comparison, error) {
-	if weekStart.Weekday() != time.Monday {
-		return Comparison{}, apperror.Invalid("weekStart", "must be a Monday")
+	if err := validate.WeekStart("weekStart", weekStart); err != nil {
+		return Comparison{}, err
 	}
 	db := s.DB.WithContext(ctx)
 	if _, err := findCrew(db, userID, crewID, RoleMember); err != nil {

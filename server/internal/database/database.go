@@ -4,13 +4,11 @@ package database
 import (
 	"context"
 	"database/sql"
-	"errors"
 	"fmt"
 	"log/slog"
 	"time"
 
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/pgtype"
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
@@ -24,9 +22,8 @@ import (
 )
 
 const (
-	connectTimeout      = 10 * time.Second
-	slowQueryThreshold  = time.Second
-	uniqueViolationCode = "23505"
+	connectTimeout     = 10 * time.Second
+	slowQueryThreshold = time.Second
 )
 
 // GORM's Scan logs through this package variable and ignores ParameterizedQueries. Parameters
@@ -100,10 +97,4 @@ func Migrate(ctx context.Context, pool *sql.DB) error {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil
-}
-
-// IsUniqueViolation reports whether err is a violation of the named unique constraint or index.
-func IsUniqueViolation(err error, constraint string) bool {
-	pgErr, ok := errors.AsType[*pgconn.PgError](err)
-	return ok && pgErr.Code == uniqueViolationCode && pgErr.ConstraintName == constraint
 }

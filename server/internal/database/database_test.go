@@ -31,17 +31,6 @@ func TestInstancesCanMigrateConcurrently(t *testing.T) {
 	assert.NoError(t, db.Exec(insertUserSQL).Error)
 }
 
-func TestIsUniqueViolationMatchesConstraintName(t *testing.T) {
-	t.Parallel()
-	db := storetest.OpenDatabase(t)
-	require.NoError(t, db.Exec(insertUserSQL).Error)
-
-	err := db.Exec(insertUserSQL).Error
-
-	assert.True(t, database.IsUniqueViolation(err, "users_email_key"))
-	assert.False(t, database.IsUniqueViolation(err, "users_pkey"))
-}
-
 func TestCallbackSeesCommittedRows(t *testing.T) {
 	t.Parallel()
 	db := storetest.OpenDatabase(t)

@@ -118,7 +118,7 @@ func buildView(stored model.Session, circle *model.Circle) (SessionView, error) 
 		totals := roundTotals(stored)
 		view.IsClipped = true
 		view.Polylines = clipTrack(outline, circle).EncodePolylines()
-		view.StartedAt, view.LocalStartedAt = view.StartedAt.Truncate(startTimeStep), view.LocalStartedAt.Truncate(startTimeStep)
+		view.StartedAt, view.LocalStartedAt = RoundStartTime(view.StartedAt), RoundStartTime(view.LocalStartedAt)
 		view.DistanceM, view.MovingTimeS, view.AvgPaceSPerKm = totals.DistanceM, totals.MovingTimeS, totals.AvgPaceSPerKm
 	}
 	return view, nil
