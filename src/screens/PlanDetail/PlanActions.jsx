@@ -15,13 +15,11 @@ export function PlanActions({ plan, onDeleteStart }) {
   const navigation = useNavigation();
   const { deletePlan } = usePlanActions();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
-  const [isDeleted, setIsDeleted] = useState(false);
   const isMissed = plan.status === 'missed';
 
   async function confirmDeletion() {
     onDeleteStart();
     await deletePlan(plan.id);
-    setIsDeleted(true);
   }
 
   function leaveScreen() {
@@ -51,7 +49,7 @@ export function PlanActions({ plan, onDeleteStart }) {
         confirmTitle={t('common.delete')}
         onConfirm={confirmDeletion}
         onClose={() => setIsConfirmOpen(false)}
-        onClosed={isDeleted ? leaveScreen : undefined}
+        onConfirmed={leaveScreen}
       />
     </>
   );

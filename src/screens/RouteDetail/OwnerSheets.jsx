@@ -3,7 +3,6 @@ import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../components/sheet/ActionSheet';
 import { ConfirmSheet } from '../../components/sheet/ConfirmSheet';
@@ -15,7 +14,6 @@ export function OwnerSheets({ route, sheetName, onOpen, onClose, onDeleteStart }
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { updateRoute, deleteRoute } = useRouteActions();
-  const isDeletedRef = useRef(false);
 
   function getMenuAction(name, icon) {
     return { icon, title: t(`routes.${name}.action`), onPress: () => onOpen(name) };
@@ -34,7 +32,6 @@ export function OwnerSheets({ route, sheetName, onOpen, onClose, onDeleteStart }
   async function confirmDelete() {
     onDeleteStart();
     await deleteRoute(route.id);
-    isDeletedRef.current = true;
   }
 
   return (
@@ -62,7 +59,7 @@ export function OwnerSheets({ route, sheetName, onOpen, onClose, onDeleteStart }
       <ConfirmSheet
         {...getConfirmProps('delete')}
         onConfirm={confirmDelete}
-        onClosed={() => isDeletedRef.current && navigation.goBack()}
+        onConfirmed={() => navigation.goBack()}
       />
     </>
   );

@@ -12,16 +12,13 @@ export function DiscardRow({ session, onDiscardStart }) {
   const navigation = useNavigation();
   const { deleteSession } = useSessionActions();
   const [isOpen, setIsOpen] = useState(false);
-  const [isDiscarded, setIsDiscarded] = useState(false);
 
   async function discardSession() {
     onDiscardStart();
     await deleteSession(session.id);
-    setIsDiscarded(true);
   }
 
-  function leaveIfDiscarded() {
-    if (!isDiscarded) return;
+  function leaveScreen() {
     navigation.goBack();
     showToast(t('summary.discard.done'));
   }
@@ -43,7 +40,7 @@ export function DiscardRow({ session, onDiscardStart }) {
         cancelTitle={t('summary.discard.cancel')}
         onConfirm={discardSession}
         onClose={() => setIsOpen(false)}
-        onClosed={leaveIfDiscarded}
+        onConfirmed={leaveScreen}
       />
     </>
   );
