@@ -15,24 +15,12 @@ import (
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
-	gormlogger "gorm.io/gorm/logger"
 
 	"paceflock/server/internal/clock"
 	"paceflock/server/migrations"
 )
 
-const (
-	connectTimeout     = 10 * time.Second
-	slowQueryThreshold = time.Second
-)
-
-// GORM's Scan logs through this package variable and ignores ParameterizedQueries. Parameters
-// hold coordinates and email addresses, which must stay out of logs.
-func init() {
-	gormlogger.RecorderParamsFilter = func(_ context.Context, query string, _ ...any) (string, []any) {
-		return query, nil
-	}
-}
+const connectTimeout = 10 * time.Second
 
 // OpenPool returns a pool of at most maxConnections connections. It connects on first use.
 func OpenPool(databaseURL string, maxConnections int) (*sql.DB, error) {
@@ -55,6 +43,7 @@ func configureConnection(ctx context.Context, conn *pgx.Conn) error {
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
+	conn.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 	// The high cost estimates of PostGIS functions trigger JIT compilation of short queries.
 	// The default random_page_cost models a hard disk, and prefers a table scan to 500 index lookups.
 	// The timeout releases the locks of an instance that freezes or loses its network in a transaction.
@@ -68,12 +57,7 @@ func NewGORM(pool *sql.DB, clk clock.Clock, logger *slog.Logger) (*gorm.DB, erro
 	db, err := gorm.Open(postgres.New(postgres.Config{Conn: pool}), &gorm.Config{
 		NowFunc:                clk.Now,
 		SkipDefaultTransaction: true,
-		Logger: gormlogger.NewSlogLogger(logger, gormlogger.Config{
-			LogLevel:                  gormlogger.Warn,
-			SlowThreshold:             slowQueryThreshold,
-			ParameterizedQueries:      true,
-			IgnoreRecordNotFoundError: true,
-		}),
+		Logger:                 newQueryLogger(logger),
 	})
 	if err != nil {
 		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
