@@ -5,7 +5,7 @@ import { expect, test } from './support/fixtures';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 
-test('acceptance 8: the second user to tap Going on an event for one sees "Event full"', async ({
+test('the second user to tap Going on an event for one sees "Event full" @acceptance', async ({
   openApp,
 }) => {
   const event = await createEvent(await createUser(), { maxAttendees: 1 });

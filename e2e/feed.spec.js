@@ -16,7 +16,7 @@ function waitUntilStored(page, text) {
   );
 }
 
-test('a cheer and a comment raise the counts to 1 and 1, and the owner gets a push', async ({
+test('a cheer and a comment raise the counts to 1 and 1, and the owner gets a push @acceptance', async ({
   openApp,
 }) => {
   const { owner, viewer } = await createCrewmates();

@@ -24,7 +24,7 @@ async function createUserNearTarget() {
 test.describe('with animations', () => {
   test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 
-  test('a met goal fills the bar and is celebrated once', async ({ openApp }) => {
+  test('a met goal fills the bar and is celebrated once @acceptance', async ({ openApp }) => {
     const device = await openApp({
       user: await createUserNearTarget(),
       beforeLaunch: setClockToWednesday,

@@ -5,7 +5,7 @@ import { recordSession } from './support/recording';
 import { uploadSession } from './support/sessions';
 import { createUser } from './support/users';
 
-test('acceptance 1: a new account has an empty Feed and History', async ({ openApp }) => {
+test('a new account has an empty Feed and History @acceptance', async ({ openApp }) => {
   const device = await openApp({ user: await createUser() });
   const { page } = device;
   await expect(page.getByText('Join a crew or record a session')).toBeVisible();
@@ -15,7 +15,7 @@ test('acceptance 1: a new account has an empty Feed and History', async ({ openA
   await expect(page.getByText('No sessions yet')).toBeVisible();
 });
 
-test('acceptance 6: a session recorded offline reaches a second device', async ({ openApp }) => {
+test('a session recorded offline reaches a second device @acceptance', async ({ openApp }) => {
   const user = await createUser();
   const device = await openApp({ user });
   await device.fakes.network.setOnline(false);

@@ -12,7 +12,7 @@ async function openRecordWithPermission(openApp, permission) {
   return device;
 }
 
-test('denied location disables Start and links to Settings', async ({ openApp }) => {
+test('denied location disables Start and links to Settings @acceptance', async ({ openApp }) => {
   const { page, fakes } = await openRecordWithPermission(openApp, { foreground: 'denied' });
 
   await getButton(page, 'Open Settings').click();

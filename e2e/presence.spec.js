@@ -25,7 +25,9 @@ async function startObservedRecording(openApp) {
   return { runner, indicator };
 }
 
-test('a crewmate is active within 10 s of starting, until they finish', async ({ openApp }) => {
+test('a crewmate is active within 10 s of starting, until they finish @acceptance', async ({
+  openApp,
+}) => {
   const { runner, indicator } = await startObservedRecording(openApp);
   await runner.fakes.location.travel({ distanceM: 300, paceSPerKm: 300 });
 
@@ -34,7 +36,10 @@ test('a crewmate is active within 10 s of starting, until they finish', async ({
   await expect(indicator).toBeHidden();
 });
 
-test('a crewmate is no longer active after 60 s of silence', async ({ openApp, page }) => {
+test('a crewmate is no longer active after 60 s of silence @acceptance', async ({
+  openApp,
+  page,
+}) => {
   await page.clock.install();
   const { runner, indicator } = await startObservedRecording(openApp);
 

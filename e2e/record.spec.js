@@ -12,7 +12,7 @@ async function startRun(openApp, profile) {
   return { ...device, user };
 }
 
-test('walking 1.2 mi shows one completed split, the distance within 3%, and a pace', async ({
+test('walking 1.2 mi shows one completed split, the distance within 3%, and a pace @acceptance', async ({
   openApp,
 }) => {
   const { page, fakes } = await startRun(openApp, { units: 'mi' });
@@ -24,7 +24,9 @@ test('walking 1.2 mi shows one completed split, the distance within 3%, and a pa
   await expect(page.getByRole('group', { name: /^Pace, \/mi: 1[78]:\d\d$/ })).toBeVisible();
 });
 
-test('switching to walk lists a run and a walk segment in the summary', async ({ openApp }) => {
+test('switching to walk lists a run and a walk segment in the summary @acceptance', async ({
+  openApp,
+}) => {
   const device = await startRun(openApp);
   const { page, fakes } = device;
   await fakes.location.travel({ distanceM: 1000 });
@@ -73,7 +75,7 @@ test('with auto-pause turned off, the time runs while standing', async ({ openAp
   await expect(device.page.getByRole('group', { name: /^Time: 2:\d\d$/ })).toBeVisible();
 });
 
-test('cancelling the countdown records nothing', async ({ openApp }) => {
+test('canceling the countdown records nothing', async ({ openApp }) => {
   const { page, fakes } = await openApp({ user: await createUser() });
   await openRecord({ page });
   await page.clock.setFixedTime(Date.now());

@@ -19,7 +19,7 @@ async function readKilometersLeft(page) {
   return Number.parseFloat(await page.getByText(/^[\d.]+ km left$/).textContent());
 }
 
-test('acceptance 10: posting 11:30 replaces an entry of 12:00', async ({ openApp }) => {
+test('posting 11:30 replaces an entry of 12:00 @acceptance', async ({ openApp }) => {
   const user = await createUser();
   await setDistantZone(user);
   const section = { routeName: 'Summit Circuit', offsetM: 9000, distanceM: 2400 };
@@ -51,7 +51,7 @@ test('acceptance 10: posting 11:30 replaces an entry of 12:00', async ({ openApp
   expect(items).toMatchObject([{ userId: user.id, timeS: 690 }]);
 });
 
-test('acceptance 11: an 11th route opens the Paywall, and saves after the purchase', async ({
+test('an 11th route opens the Paywall, and saves after the purchase @acceptance', async ({
   openApp,
 }) => {
   const user = await createUser();

@@ -27,7 +27,7 @@ async function discardSession(page) {
   await expect(page.getByText('Session discarded')).toBeVisible();
 }
 
-test('acceptance 5: a 24:10 stretch replaces a 5K best of 25:00', async ({ openApp }) => {
+test('a 24:10 stretch replaces a 5K best of 25:00 @acceptance', async ({ openApp }) => {
   const user = await createUser();
   await uploadSession(user, EARLIER_5K);
   const device = await openApp({ user });

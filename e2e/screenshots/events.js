@@ -1,10 +1,7 @@
+import { pressButton } from '../support/controls';
 import { attendEvent, createEvent, openEventsPane } from '../support/events';
 import { expect, test } from '../support/fixtures';
 import { createUser, getDemoUser } from '../support/users';
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 test('nearby events and their detail', async ({ openApp, capture }) => {
   const { page, fakes } = await openApp({ user: await getDemoUser() });

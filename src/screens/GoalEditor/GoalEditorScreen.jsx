@@ -72,24 +72,22 @@ function DistanceTargetCard({ form, previousWeeks }) {
 function ClearTargetsButton({ onConfirmed }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const [isConfirmed, setIsConfirmed] = useState(false);
-
-  function openSheet() {
-    setIsConfirmed(false);
-    setIsOpen(true);
-  }
 
   return (
     <>
-      <TextButton title={t('goals.editor.clear')} icon={Trash} color="danger" onPress={openSheet} />
+      <TextButton
+        title={t('goals.editor.clear')}
+        icon={Trash}
+        color="danger"
+        onPress={() => setIsOpen(true)}
+      />
       <ConfirmSheet
         isOpen={isOpen}
         title={t('goals.editor.clearTitle')}
         message={t('goals.editor.clearMessage')}
         confirmTitle={t('common.clear')}
-        onConfirm={() => setIsConfirmed(true)}
         onClose={() => setIsOpen(false)}
-        onClosed={isConfirmed ? onConfirmed : undefined}
+        onConfirmed={onConfirmed}
       />
     </>
   );
