@@ -22,8 +22,9 @@ const (
 	maxMatchCount = 10
 	// maxCandidateCount leaves room for covered routes that the session passes in the wrong direction.
 	maxCandidateCount = 30
-	// outlineChunkPointCount keeps each simplified piece short enough for the smallest tolerance.
-	outlineChunkPointCount = 1000
+	// outlineChunkPointCount keeps each simplified piece short enough for the smallest tolerance,
+	// and for an index lookup that skips the routes in the middle of a loop.
+	outlineChunkPointCount = 100
 )
 
 // SessionRoutes holds the routes that relate to one session.
@@ -122,8 +123,8 @@ func matchSession(db *gorm.DB, source *model.Session, condition clause.Expr) ([]
 	return times, nil
 }
 
-// listCoveredRoutes returns the ID, sport and shared geometry of the routes that have enough of
-// their checkpoints near points, in any order.
+// listCoveredRoutes returns the ID, sport and shared geometry of the routes that have both ends and
+// enough of their checkpoints near points, in any order.
 func listCoveredRoutes(db *gorm.DB, source *model.Session, points track.Track, condition clause.Expr) ([]model.Route, error) {
 	var candidates []model.Route
 	// OFFSET 0 sorts before the coverage is computed, which lets LIMIT skip it for the remaining rows.
@@ -135,21 +136,24 @@ func listCoveredRoutes(db *gorm.DB, source *model.Session, points track.Track, c
 			SELECT routes.id, routes.sport, shared_routes.polyline, shared_routes.distance_m,
 				ST_LineFromEncodedPolyline(checkpoint_polyline) AS checkpoints
 			FROM routes JOIN shared_routes ON shared_routes.route_id = routes.id
-			WHERE ? AND ST_DWithin((SELECT outline FROM track), start_point, ?, false)
-				AND routes.sport IN (SELECT mode FROM session_segments WHERE session_id = ?)
+			WHERE ? AND routes.id = ANY (ARRAY(
+				SELECT near.route_id FROM ST_Dump((SELECT outline::geometry FROM track)) piece, LATERAL (
+					SELECT route_id FROM shared_routes WHERE ST_DWithin(piece.geom::geography, start_point, ?, false)
+				) near
+			)) AND routes.sport IN (SELECT mode FROM session_segments WHERE session_id = ?)
 			ORDER BY routes.id IS DISTINCT FROM ?,
 				routes.id NOT IN (SELECT route_id FROM saved_routes WHERE user_id = ?),
 				shared_routes.distance_m DESC, routes.created_at, routes.id
 			OFFSET 0
 		) candidate
-		WHERE NOT EXISTS (
+		WHERE ST_DWithin((SELECT outline FROM track), ST_EndPoint(checkpoints)::geography, ?, false) AND NOT EXISTS (
 			SELECT FROM ST_DumpPoints(checkpoints) checkpoint
 			WHERE NOT ST_DWithin((SELECT outline FROM track), checkpoint.geom::geography, ?, false)
 			OFFSET floor(ST_NPoints(checkpoints) * (1 - ?::numeric))
 		)
 		LIMIT ?`,
 		wkb.Value(buildOutline(points)), condition, matching.ToleranceM, source.ID, source.RouteID, source.UserID,
-		matching.ToleranceM, matching.MinCoverage, maxCandidateCount).Scan(&candidates).Error
+		matching.ToleranceM, matching.ToleranceM, matching.MinCoverage, maxCandidateCount).Scan(&candidates).Error
 	if err != nil {
 		return nil, fmt.Errorf("list covered routes: %w", err)
 	}

@@ -65,7 +65,8 @@ type passSearch struct {
 
 // sampleTrack subdivides long edges, so that a sparse track visits the checkpoints between its points.
 func (s *passSearch) sampleTrack(points track.Track) []sample {
-	samples := make([]sample, 0, len(points))
+	maxAddedCount := int((points.Last().DistanceM - points[0].DistanceM) / sampleSpacingM)
+	samples := make([]sample, 0, len(points)+maxAddedCount)
 	for index, to := range points {
 		if index > 0 && !to.StartsLine {
 			from := points[index-1]
