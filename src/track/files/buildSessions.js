@@ -2,6 +2,7 @@ import { MIN_POINT_COUNT } from '../limits';
 import { measureTrackInSteps } from '../measureTrack';
 import { getEndTimeMs, getStartTimeMs } from './legs';
 import { restoreTrack } from './restoreTrack';
+import { splitOverlongLeg } from './splitOverlongLeg';
 import { inferMode } from './sports';
 import { TrackFileError } from './TrackFileError';
 
@@ -76,6 +77,8 @@ async function buildSession(legs, yieldControl) {
 /** Measures timed `legs`, and resolves `{ session }` or `{ error }` for each session among them. */
 export async function buildSessions(legs, yieldControl) {
   const items = [];
-  for (const group of groupLegs(legs)) items.push(await buildSession(group, yieldControl));
+  for (const group of groupLegs(legs.flatMap(splitOverlongLeg))) {
+    items.push(await buildSession(group, yieldControl));
+  }
   return items;
 }

@@ -232,8 +232,28 @@ describe('errors', () => {
     expect(error).toMatchObject({ code: 'invalid_time', value: '03/02/2026 07:00:00.000Z' });
   });
 
-  test('a track of more than 7 days is refused, not cut short', async () => {
-    const lines = [FIXES, createFixes([KILOMETER], { startTimeMs: getTimeMs(8 * 86_400) })];
+  test('a track of more than 7 days becomes a session between each pair of breaks', async () => {
+    const startTimesMs = [START_TIME_MS, getTimeMs(86_400), getTimeMs(8 * 86_400)];
+    const fixes = startTimesMs.flatMap((startTimeMs) => createFixes([KILOMETER], { startTimeMs }));
+
+    const items = await parseContent(writeGpx({ lines: [fixes] }));
+
+    expect(items.map(({ session }) => session.track)).toMatchObject(
+      startTimesMs.map((startedAt) => ({ startedAt, distanceM: 1000 })),
+    );
+  });
+
+  test('a few seconds recorded weeks before a session are left out', async () => {
+    const falseStart = createFixes([{ durationS: 5 }], { startTimeMs: getTimeMs(-27 * 86_400) });
+
+    const { track } = await parseSession(writeGpx({ lines: [falseStart, FIXES] }));
+
+    expect(track).toMatchObject({ startedAt: START_TIME_MS, distanceM: 1000 });
+  });
+
+  test('a track of more than 7 days without a break is refused, not cut short', async () => {
+    const tour = { distanceM: 800_000, durationS: 8 * 86_400 };
+    const lines = [createFixes([tour], { intervalS: 3600 })];
 
     const [{ error }] = await parseContent(writeGpx({ lines }));
 
