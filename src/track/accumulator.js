@@ -77,7 +77,7 @@ export function createAccumulator({ mode, isAutoPauseEnabled = true }) {
     },
 
     /**
-     * Returns the live state. `points` is always the same array, whose last 40 s are provisional.
+     * Returns the live state. `points` is always the same array, whose last 60 s are provisional.
      * `uncountedSinceT` is the time from which moving time runs but is not yet in `points`.
      */
     getSnapshot() {

@@ -2,13 +2,13 @@ import { isIntervalMoving, MAX_DRIFT_M } from './autoPause';
 import { isSignalGap } from './fixFilter';
 import { getDistanceM } from './geometry';
 import { getTotals, roundTo } from './points';
-import { ALTITUDE_WINDOW_MS, createSmoothedLine, smoothAltitude } from './smoothing';
+import { createSmoothedLine, MAX_ALTITUDE_WINDOW_MS, smoothAltitude } from './smoothing';
 
 const MIN_STEP_M = 5;
 const GAIN_HYSTERESIS_M = 3;
 
 /** The longest look-ahead of smoothing and auto-pause. */
-const FINALIZATION_DELAY_MS = ALTITUDE_WINDOW_MS;
+const FINALIZATION_DELAY_MS = MAX_ALTITUDE_WINDOW_MS;
 
 /**
  * Distance is a sum of straight steps of at least `MIN_STEP_M`. No step ends during a stop, so a
@@ -24,13 +24,16 @@ function addDistance(state, position) {
   }
 }
 
+/** A climb or descent starts with a change of `GAIN_HYSTERESIS_M`, and then counts to its end. */
 function addGain(state, altM) {
   if (altM === null) return;
   state.referenceAltM ??= altM;
   const changeM = altM - state.referenceAltM;
-  if (Math.abs(changeM) < GAIN_HYSTERESIS_M) return;
+  const slopeSign = Math.sign(changeM);
+  if (slopeSign !== state.slopeSign && Math.abs(changeM) < GAIN_HYSTERESIS_M) return;
   state.elevGainM += Math.max(0, changeM);
   state.referenceAltM = altM;
+  state.slopeSign = slopeSign;
 }
 
 /** Makes later distance and gain count from `position` and `altM`. */
@@ -38,6 +41,7 @@ function resetReferences(state, position, altM) {
   state.stepStart = position;
   state.stepStartDistanceM = state.distanceM;
   state.referenceAltM = altM;
+  state.slopeSign = 0;
 }
 
 /**

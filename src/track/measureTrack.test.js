@@ -244,7 +244,23 @@ describe('elevation gain', () => {
   test('climbs add up and descents do not subtract', () => {
     const track = createTrack([50, -50, 50].map((climbM) => ({ ...KILOMETER, climbM })));
 
-    expectWithin(track.elevGainM, 100, 12);
+    expectWithin(track.elevGainM, 100, 2);
+  });
+
+  test('small hills count to their tops', () => {
+    const slopes = Array.from({ length: 20 }, (_, index) => ({
+      distanceM: 200,
+      durationS: 60,
+      climbM: index % 2 === 0 ? 5 : -5,
+    }));
+
+    expectWithin(createTrack(slopes).elevGainM, 50, 6);
+  });
+
+  test('undulations under 3 m add nothing', () => {
+    const slopes = [2.5, -2.5, 2.5, -2.5].map((climbM) => ({ ...KILOMETER, climbM }));
+
+    expect(createTrack(slopes).elevGainM).toBe(0);
   });
 });
 

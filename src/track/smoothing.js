@@ -1,8 +1,11 @@
 import { getSpeedMps, offsetCoordinate, projectCoordinate } from './geometry';
 
 const POSITION_WINDOW_MS = 20_000;
-export const ALTITUDE_WINDOW_MS = 40_000;
 const WINDOW_LENGTH_IN_ACCURACIES = 1.6;
+
+const MIN_ALTITUDE_WINDOW_MS = 10_000;
+export const MAX_ALTITUDE_WINDOW_MS = 60_000;
+const ALTITUDE_WINDOW_MS_PER_NOISE_M = 100_000;
 
 /** Watches and bike computers report no accuracy, and filter their own fixes. */
 const DEFAULT_ACCURACY_M = 3;
@@ -71,10 +74,33 @@ function smoothPosition(samples, index) {
   return { t: sample.t, lat, lng };
 }
 
-/** Returns the smoothed altitude of `samples[index]`, or null when it has none. */
+/** Returns the mean deviation of the altitudes near `index` from the line between their neighbors. */
+function estimateAltitudeNoiseM(samples, index) {
+  const { first, last } = findWindow(samples, index, MAX_ALTITUDE_WINDOW_MS);
+  const nearbySamples = samples.slice(first, last + 1).filter(({ altM }) => altM !== null);
+  let deviationSumM = 0;
+  for (let middleIndex = 1; middleIndex < nearbySamples.length - 1; middleIndex += 1) {
+    const previous = nearbySamples[middleIndex - 1];
+    const middle = nearbySamples[middleIndex];
+    const next = nearbySamples[middleIndex + 1];
+    const fraction = (middle.t - previous.t) / (next.t - previous.t);
+    deviationSumM += Math.abs(middle.altM - previous.altM - fraction * (next.altM - previous.altM));
+  }
+  return deviationSumM / Math.max(1, nearbySamples.length - 2);
+}
+
+/**
+ * Returns the smoothed altitude of `samples[index]`, or null when it has none. The window grows with
+ * the noise, so a barometer keeps its small hills and GPS altitude invents none.
+ */
 export function smoothAltitude(samples, index) {
   if (samples[index].altM === null) return null;
-  return fitValue(samples, index, ALTITUDE_WINDOW_MS, (sample) => sample.altM);
+  const noiseWindowMs = ALTITUDE_WINDOW_MS_PER_NOISE_M * estimateAltitudeNoiseM(samples, index);
+  const windowMs = Math.min(
+    MAX_ALTITUDE_WINDOW_MS,
+    Math.max(MIN_ALTITUDE_WINDOW_MS, noiseWindowMs),
+  );
+  return fitValue(samples, index, windowMs, (sample) => sample.altM);
 }
 
 /** Returns `{ samples, getPosition(index) }`: a cached, smoothed view of a growing list. */

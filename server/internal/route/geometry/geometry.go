@@ -14,7 +14,6 @@ const (
 	bridgedGapFraction = 0.01
 	// maxRecordedSpacingM separates recorded coordinates from drawn ones, which have no spikes.
 	maxRecordedSpacingM = 20
-	gainHysteresisM     = 3
 
 	profileIntervalCount = 200
 	minProfileIntervalM  = 25
@@ -45,23 +44,18 @@ func BuildFromCoordinates(coordinates track.Track) track.Track {
 
 func measureCoordinates(coordinates track.Track) track.Track {
 	points := slices.Clone(coordinates)
-	var referenceAltM *float64
+	var counter gainCounter
 	for index := range points {
 		point := &points[index]
 		if index > 0 {
 			previous := points[index-1]
 			point.TimeMs = previous.TimeMs + 1000
 			point.DistanceM = previous.DistanceM + track.MeasureDistanceM(previous, *point)
-			point.ElevGainM = previous.ElevGainM
 		}
-		switch {
-		case point.AltM == nil:
-		case referenceAltM == nil || *point.AltM <= *referenceAltM-gainHysteresisM:
-			referenceAltM = point.AltM
-		case *point.AltM >= *referenceAltM+gainHysteresisM:
-			point.ElevGainM += *point.AltM - *referenceAltM
-			referenceAltM = point.AltM
+		if point.AltM != nil {
+			counter.addAltitude(*point.AltM)
 		}
+		point.ElevGainM = counter.gainM
 	}
 	return points
 }

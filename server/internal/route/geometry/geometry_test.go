@@ -96,6 +96,15 @@ func TestStraightRoadKeepsItsHill(t *testing.T) {
 	require.InDelta(t, 150, *line[len(line)/2].AltM, 5)
 }
 
+func TestClimbCountsToItsTop(t *testing.T) {
+	coordinates := listCoordinates(tracktest.Run(2000, 600).Points)
+	for index := range coordinates {
+		coordinates[index].AltM = new(float64(min(index, 5)))
+	}
+
+	require.InDelta(t, 5, geometry.BuildFromCoordinates(coordinates).Last().ElevGainM, 0.01)
+}
+
 func TestAltitudeNoiseAddsNoGain(t *testing.T) {
 	coordinates := listCoordinates(tracktest.Run(2000, 600).Points)
 	for index := range coordinates {
