@@ -46,7 +46,7 @@ func run() error {
 	}
 
 	logger := slog.New(slog.NewTextHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
-	identityVerifier := identity.NewVerifier(identity.ListProviders(cfg.AppleClientID, cfg.GoogleClientID), clock.System{}, logger)
+	identityVerifier := identity.NewVerifier(identity.ListProviders(cfg.Apple.ClientID, cfg.GoogleClientID), clock.System{}, logger)
 	pushGateway := fakepush.NewGateway(os.Stdout)
 	options := app.Options{
 		Config:           cfg,

@@ -106,6 +106,11 @@ components:
       properties:
         provider: { $ref: '#/components/schemas/IdentityProvider' }
         identityToken: { type: string, maxLength: 8192 }
+        authorizationCode:
+          type: string
+          description: Apple only. It lets the server revoke the authorization when the account is deleted.
+          maxLength: 1024
+          x-go-type-skip-optional-pointer: true
         password: { type: string, x-go-type-skip-optional-pointer: true }
     SignUpInput:
       type: object

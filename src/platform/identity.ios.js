@@ -2,14 +2,18 @@ import { appleAuth } from '@invertase/react-native-apple-authentication';
 
 async function signIn() {
   try {
-    const { identityToken, fullName } = await appleAuth.performRequest({
+    const { identityToken, authorizationCode, fullName } = await appleAuth.performRequest({
       requestedOperation: appleAuth.Operation.LOGIN,
       requestedScopes: [appleAuth.Scope.FULL_NAME, appleAuth.Scope.EMAIL],
     });
     if (!identityToken) throw new Error('Sign in with Apple returned no identityToken');
     // Apple sends the name with the first authorization only.
     const displayName = [fullName?.givenName, fullName?.familyName].filter(Boolean).join(' ');
-    return { identityToken, displayName: displayName || undefined };
+    return {
+      identityToken,
+      authorizationCode: authorizationCode ?? undefined,
+      displayName: displayName || undefined,
+    };
   } catch (error) {
     if (error.code === appleAuth.Error.CANCELED) return null;
     throw error;

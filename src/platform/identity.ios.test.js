@@ -3,14 +3,16 @@ import { createIdentity } from './identity.ios';
 
 const performRequest = jest.spyOn(appleAuth, 'performRequest');
 
-test('the first authorization gives the token and the name', async () => {
+test('the first authorization gives the token, the code and the name', async () => {
   performRequest.mockResolvedValue({
     identityToken: 'jwt',
+    authorizationCode: 'code',
     fullName: { givenName: 'Ada', familyName: 'Okafor' },
   });
 
   expect(await createIdentity().signIn()).toEqual({
     identityToken: 'jwt',
+    authorizationCode: 'code',
     displayName: 'Ada Okafor',
   });
 });

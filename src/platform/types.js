@@ -158,8 +158,8 @@
 /**
  * @typedef {object} Identity
  * @property {'apple' | 'google' | null} provider Null when the build has no platform sign-in.
- * @property {() => Promise<{ identityToken: string, displayName?: string } | null>} signIn
- *   Null when cancelled.
+ * @property {() => Promise<{ identityToken: string, authorizationCode?: string,
+ *   displayName?: string } | null>} signIn Null when cancelled.
  */
 
 /**

@@ -39,6 +39,12 @@ func run() error {
 	if err != nil {
 		return err
 	}
+	var appleClient *identity.AppleClient
+	if cfg.Apple.ClientID != "" {
+		if appleClient, err = identity.NewAppleClient(identity.AppleURL, cfg.Apple, clock.System{}); err != nil {
+			return err
+		}
+	}
 	logger := slog.New(slog.NewJSONHandler(os.Stdout, &slog.HandlerOptions{Level: cfg.LogLevel}))
 	return app.Run(ctx, app.Options{
 		Config:           cfg,
@@ -46,6 +52,7 @@ func run() error {
 		Clock:            clock.System{},
 		Mailer:           mailer,
 		PushGateway:      notification.UnavailableGateway{},
-		IdentityVerifier: identity.NewVerifier(identity.ListProviders(cfg.AppleClientID, cfg.GoogleClientID), clock.System{}, logger),
+		IdentityVerifier: identity.NewVerifier(identity.ListProviders(cfg.Apple.ClientID, cfg.GoogleClientID), clock.System{}, logger),
+		AppleClient:      appleClient,
 	})
 }

@@ -13,6 +13,7 @@ import (
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/database"
+	"paceflock/server/internal/identity"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/mail"
 	"paceflock/server/internal/media"
@@ -32,6 +33,7 @@ type Service struct {
 	Media          *media.Service
 	Mailer         mail.Mailer
 	Verifier       IdentityVerifier
+	AppleClient    *identity.AppleClient
 	JWTSecret      []byte
 	AccessTokenTTL time.Duration
 	BcryptCost     int
@@ -40,6 +42,7 @@ type Service struct {
 	deletionHooks []DeletionHook
 	purgeHooks    []DeletionHook
 	mailJob       *jobs.Job[uuid.UUID]
+	appleGrantJob *jobs.Job[appleGrant]
 }
 
 // RegisterJobs defines the background jobs for accounts.
@@ -48,6 +51,10 @@ func (s *Service) RegisterJobs(runner *jobs.Runner) {
 	s.mailJob = jobs.Register(runner, "account.send_mail", s.sendMail)
 	runner.RegisterPeriodic("account.enqueue_unsent_mail", mailRetryDelay, s.enqueueUnsentMail)
 	runner.RegisterPeriodic("account.purge", time.Hour, s.runPurge)
+	if s.AppleClient != nil {
+		s.appleGrantJob = jobs.Register(runner, "account.store_apple_authorization", s.storeAppleAuthorization)
+		runner.RegisterPeriodic("account.revoke_apple_authorizations", time.Minute, s.revokeAppleAuthorizations)
+	}
 }
 
 // SignUp creates an account and signs it in.

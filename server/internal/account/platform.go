@@ -23,6 +23,8 @@ type IdentityVerifier interface {
 type PlatformCredentials struct {
 	Provider      string
 	IdentityToken string
+	// AuthorizationCode is exchanged for the token that revokes an Apple authorization.
+	AuthorizationCode string
 	// Password is needed once, to link the identity to an account that has one.
 	Password string
 }
@@ -47,6 +49,9 @@ func (s *Service) LogInWithPlatform(ctx context.Context, credentials PlatformCre
 			if user, err = s.linkIdentity(ctx, tx, credentials, claims); err != nil {
 				return err
 			}
+		}
+		if s.AppleClient != nil && credentials.Provider == "apple" && credentials.AuthorizationCode != "" {
+			s.appleGrantJob.EnqueueAfterCommit(tx, appleGrant{UserID: user.ID, Subject: claims.Subject, AuthorizationCode: credentials.AuthorizationCode})
 		}
 		tokens, err = s.createTokenFamily(tx, user.ID)
 		return err

@@ -18,11 +18,11 @@ type platformFixture struct {
 	keys *identitytest.KeyServer
 }
 
-func setUpPlatform(t *testing.T) platformFixture {
+func setUpPlatform(t *testing.T, overrides ...apitest.Option) platformFixture {
 	t.Helper()
 	t.Parallel()
 	keys := identitytest.NewKeyServer(t)
-	return platformFixture{Server: apitest.NewServer(t, keys.Install), keys: keys}
+	return platformFixture{Server: apitest.NewServer(t, append(overrides, keys.Install)...), keys: keys}
 }
 
 func postPlatform(server *apitest.Server, provider, identityToken, password string) *apitest.Response {

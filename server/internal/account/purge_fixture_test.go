@@ -37,12 +37,15 @@ type purgeFixture struct {
 func setUpPurge(t *testing.T) *purgeFixture {
 	t.Helper()
 	keys, store, gateway := identitytest.NewKeyServer(t), subscriptiontest.NewStore(), &notificationtest.Gateway{}
-	f := &purgeFixture{mailFixture: setUpMail(t, keys.Install, store.SetAsVerifier, gateway.Install), t: t}
+	f := &purgeFixture{mailFixture: setUpMail(t, keys.Install, store.SetAsVerifier, gateway.Install, identitytest.NewAppleServer(t).Install), t: t}
 	f.ben, f.cleo = f.SignUp("Ben"), f.SignUp("Cleo")
 	f.anaValues = []string{anaText, f.ana.ID.String(), f.ana.Email}
 
+	identityToken := keys.SignToken("apple", apitest.JSON{"sub": anaText, "email": f.ana.Email})
 	f.requireSuccess(
-		postPlatform(f.Server, "apple", keys.SignToken("apple", apitest.JSON{"sub": anaText, "email": f.ana.Email}), apitest.Password),
+		f.Anonymous().Post("/auth/platform", apitest.JSON{
+			"provider": "apple", "identityToken": identityToken, "authorizationCode": anaText, "password": apitest.Password,
+		}),
 		subscriptiontest.SubmitReceipt(f.ana, store.IssueReceipt(anaText, f.Clock.Now().AddDate(1, 0, 0))),
 	)
 	f.useCrews()

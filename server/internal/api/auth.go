@@ -40,9 +40,10 @@ func (s *server) LogInWithPlatform(c context.Context, request oapi.LogInWithPlat
 		return nil, err
 	}
 	user, tokens, err := s.Accounts.LogInWithPlatform(ctx, account.PlatformCredentials{
-		Provider:      string(request.Body.Provider),
-		IdentityToken: request.Body.IdentityToken,
-		Password:      request.Body.Password,
+		Provider:          string(request.Body.Provider),
+		IdentityToken:     request.Body.IdentityToken,
+		AuthorizationCode: request.Body.AuthorizationCode,
+		Password:          request.Body.Password,
 	})
 	if err != nil {
 		return nil, err

@@ -18,6 +18,7 @@ import (
 	"paceflock/server/internal/clock"
 	"paceflock/server/internal/config"
 	"paceflock/server/internal/database"
+	"paceflock/server/internal/identity"
 	"paceflock/server/internal/jobs"
 	"paceflock/server/internal/mail"
 	"paceflock/server/internal/notification"
@@ -34,6 +35,8 @@ type Options struct {
 	Mailer           mail.Mailer
 	PushGateway      notification.PushGateway
 	IdentityVerifier account.IdentityVerifier
+	// AppleClient is optional. Without it, deleting an account does not revoke its Apple authorization.
+	AppleClient *identity.AppleClient
 	// ReceiptVerifier is optional. Without it, purchases are reported unavailable.
 	ReceiptVerifier subscription.ReceiptVerifier
 	// WrapHandler is optional, and lets an entry point serve endpoints of its own beside the API.

@@ -35,6 +35,7 @@ func (a *App) buildServices() api.Services {
 		Media:          s.Media,
 		Mailer:         a.Mailer,
 		Verifier:       a.IdentityVerifier,
+		AppleClient:    a.AppleClient,
 		JWTSecret:      []byte(a.Config.JWTSecret),
 		AccessTokenTTL: a.Config.AccessTokenTTL,
 		BcryptCost:     a.Config.BcryptCost,

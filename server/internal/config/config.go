@@ -9,6 +9,7 @@ import (
 
 	"github.com/caarlos0/env/v11"
 
+	"paceflock/server/internal/identity"
 	"paceflock/server/internal/jobs"
 )
 
@@ -28,8 +29,8 @@ type Config struct {
 	SMTPURL                string     `env:"SMTP_URL"`
 	MailFrom               string     `env:"MAIL_FROM"`
 	OperatorEmail          string     `env:"OPERATOR_EMAIL"`
-	AppleClientID          string     `env:"APPLE_CLIENT_ID"`
 	GoogleClientID         string     `env:"GOOGLE_CLIENT_ID"`
+	Apple                  identity.AppleCredentials
 
 	// The remaining settings have no variable. Only tests and the dev entry point change them.
 

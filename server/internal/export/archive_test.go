@@ -48,6 +48,7 @@ func TestEveryTableIsExportedOrExcluded(t *testing.T) {
 		"push_tokens":             "secret",
 		"password_resets":         "secret",
 		"deleted_account_tokens":  "secret",
+		"apple_authorizations":    "secret",
 		"account_mails":           "an outbox",
 		"session_uploads":         "the state of the upload protocol",
 		"clipped_sessions":        "derived from sessions",

@@ -1,4 +1,5 @@
-// Package identity verifies the OpenID Connect ID tokens of Sign in with Apple and Google Sign-In.
+// Package identity verifies the OpenID Connect ID tokens of Sign in with Apple and Google Sign-In,
+// and revokes authorizations at Apple.
 package identity
 
 import (
@@ -14,7 +15,11 @@ import (
 	"paceflock/server/internal/clock"
 )
 
-const keyRequestTimeout = 10 * time.Second
+const providerTimeout = 10 * time.Second
+
+func newProviderClient() *http.Client {
+	return &http.Client{Timeout: providerTimeout}
+}
 
 // Claims is what a verified token says about its user.
 type Claims struct {
@@ -36,7 +41,7 @@ type Provider struct {
 // ListProviders returns Apple and Google with the given audiences.
 func ListProviders(appleClientID, googleClientID string) []Provider {
 	return []Provider{
-		{Name: "apple", Issuer: "https://appleid.apple.com", KeysURL: "https://appleid.apple.com/auth/keys", ClientID: appleClientID},
+		{Name: "apple", Issuer: AppleURL, KeysURL: AppleURL + "/auth/keys", ClientID: appleClientID},
 		{Name: "google", Issuer: "https://accounts.google.com", KeysURL: "https://www.googleapis.com/oauth2/v3/certs", ClientID: googleClientID},
 	}
 }
@@ -49,7 +54,7 @@ type Verifier struct {
 
 // NewVerifier sends no request. A provider's keys are fetched when a token first needs them.
 func NewVerifier(providers []Provider, clk clock.Clock, logger *slog.Logger) *Verifier {
-	ctx := oidc.ClientContext(context.Background(), &http.Client{Timeout: keyRequestTimeout})
+	ctx := oidc.ClientContext(context.Background(), newProviderClient())
 	v := &Verifier{verifiersByName: map[string]*oidc.IDTokenVerifier{}, logger: logger}
 	for _, provider := range providers {
 		if provider.ClientID != "" {

@@ -13,6 +13,13 @@ type PlatformIdentity struct {
 	UserID   uuid.UUID
 }
 
+// AppleAuthorization holds the token that revokes a user's Sign in with Apple.
+type AppleAuthorization struct {
+	Subject      string `gorm:"primaryKey"`
+	UserID       uuid.UUID
+	RefreshToken string
+}
+
 // PasswordReset is a user's latest request for a reset code.
 type PasswordReset struct {
 	ID           uuid.UUID

@@ -19,8 +19,8 @@ export function PlatformSignIn() {
   const { provider } = identity;
   const [unlinkedIdentity, setUnlinkedIdentity] = useState(null);
 
-  function signIn({ identityToken, displayName }, password) {
-    const body = { provider, identityToken, password };
+  function signIn({ identityToken, authorizationCode, displayName }, password) {
+    const body = { provider, identityToken, authorizationCode, password };
     return auth.signIn('/auth/platform', body, { suggestedName: displayName });
   }
 

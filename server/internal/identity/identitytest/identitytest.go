@@ -1,4 +1,4 @@
-// Package identitytest runs a key server on loopback, and signs ID tokens with its key.
+// Package identitytest imitates the identity providers on loopback, and signs their ID tokens.
 package identitytest
 
 import (
@@ -18,7 +18,10 @@ import (
 	"paceflock/server/internal/identity"
 )
 
-const keyID = "test-key"
+const (
+	keyID         = "test-key"
+	appleClientID = "apple-client"
+)
 
 // KeyServer replaces the key endpoint of every provider.
 type KeyServer struct {
@@ -39,7 +42,7 @@ func NewKeyServer(tb testing.TB) *KeyServer {
 	})
 	tb.Cleanup(server.Close)
 
-	providers := identity.ListProviders("apple-client", "google-client")
+	providers := identity.ListProviders(appleClientID, "google-client")
 	for index := range providers {
 		providers[index].KeysURL = server.URL + "/keys"
 	}
