@@ -112,6 +112,25 @@ test('trimming the suggested drive makes a session ranked', async ({ openApp }) 
   expect(await readStat(page, 'Distance, km')).toBeCloseTo(2, 1);
 });
 
+test('a run changed to a ride offline shows its speed, and reaches the server', async ({
+  openApp,
+}) => {
+  const user = await createUser();
+  const device = await openApp({ user });
+  const { page, fakes } = device;
+  await fakes.network.setOnline(false);
+  await recordLegs(device, [{ distanceM: 2000, paceSPerKm: 150 }]);
+
+  await page.getByRole('button', { name: 'Change sport' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Ride' }).click();
+  await getButton(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  expect(await readStat(page, 'Speed, km/h')).toBeCloseTo(24, 0);
+
+  await fakes.network.setOnline(true);
+  await expect.poll(() => listSessions(user)).toMatchObject([{ sport: 'ride' }]);
+});
+
 test('a title, visibility and trim set offline reach the server', async ({ openApp }) => {
   const user = await createUser({ privacyZone: { lat: 39.8, lng: -105, radiusM: 400 } });
   const device = await openApp({ user });

@@ -1758,7 +1758,9 @@ paths:
           $ref: "#/components/responses/ErrorResponse"
     patch:
       operationId: updateSession
-      summary: Change the title or the visibility
+      summary: Change the title, the sport or the visibility
+      description: Changing the sport of a session with several segments fails with
+        409 `session_mixed`.
       tags:
         - Sessions
       requestBody:
@@ -4138,6 +4140,8 @@ components:
       properties:
         title:
           $ref: "#/components/schemas/SessionTitle"
+        sport:
+          $ref: "#/components/schemas/Sport"
         visibility:
           $ref: "#/components/schemas/SessionVisibility"
     SessionTrim:

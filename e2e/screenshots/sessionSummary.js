@@ -32,6 +32,11 @@ test('a personal best', async ({ openApp, capture }) => {
   await scrollToCenter(getButton(page, 'Discard session'));
   await capture('actions');
 
+  await page.getByRole('button', { name: 'Change sport' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Ride' }).click();
+  await capture('sport');
+  await getButton(page, 'Cancel').click();
+
   await getButton(page, 'Discard session').click();
   await capture('discard');
 });

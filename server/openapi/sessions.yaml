@@ -48,7 +48,8 @@ paths:
               schema: { $ref: '#/components/schemas/Session' }
     patch:
       operationId: updateSession
-      summary: Change the title or the visibility
+      summary: Change the title, the sport or the visibility
+      description: Changing the sport of a session with several segments fails with 409 `session_mixed`.
       tags: [Sessions]
       requestBody:
         required: true
@@ -278,6 +279,7 @@ components:
       type: object
       properties:
         title: { $ref: '#/components/schemas/SessionTitle' }
+        sport: { $ref: '#/components/schemas/Sport' }
         visibility: { $ref: '#/components/schemas/SessionVisibility' }
 
     SessionTrim:

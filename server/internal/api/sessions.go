@@ -93,6 +93,7 @@ func (s *server) UpdateSession(c context.Context, request oapi.UpdateSessionRequ
 	ctx, user := unwrapContext(c)
 	summary, err := s.Sessions.Update(ctx, user.ID, request.ID, session.Update{
 		Title:      request.Body.Title,
+		Sport:      (*track.Mode)(request.Body.Sport),
 		Visibility: (*model.SessionVisibility)(request.Body.Visibility),
 	})
 	if err != nil {

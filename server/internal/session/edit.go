@@ -11,15 +11,17 @@ import (
 
 	"paceflock/server/internal/apperror"
 	"paceflock/server/internal/model"
+	"paceflock/server/internal/track"
 )
 
 // Update holds the fields to change; a nil field keeps its value.
 type Update struct {
 	Title      *string
+	Sport      *track.Mode
 	Visibility *model.SessionVisibility
 }
 
-// Update changes a session's title or visibility.
+// Update changes a session's title, sport or visibility.
 func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, update Update) (*Summary, error) {
 	return s.editSession(ctx, userID, id, func(tx *gorm.DB, session *model.Session) error {
 		if update.Title != nil {
@@ -28,11 +30,33 @@ func (s *Service) Update(ctx context.Context, userID, id uuid.UUID, update Updat
 				return err
 			}
 		}
+		if update.Sport != nil {
+			if err := s.setSport(tx, session, *update.Sport); err != nil {
+				return err
+			}
+		}
 		if update.Visibility != nil {
 			return s.SetVisibility(tx, session, *update.Visibility)
 		}
 		return nil
 	})
+}
+
+func (s *Service) setSport(tx *gorm.DB, session *model.Session, sport track.Mode) error {
+	if session.Sport == sport {
+		return nil
+	}
+	if len(session.Segments) > 1 {
+		return apperror.Conflict("session_mixed", "sport cannot be changed for a session with several segments")
+	}
+	points, err := LoadTrack(tx, session.ID)
+	if err != nil {
+		return err
+	}
+	segments := ToTrackSegments(session.Segments)
+	segments[0].Mode = sport
+	deriveResults(session, points, segments)
+	return s.saveChangedTrack(tx, recording{session, points})
 }
 
 // SetVisibility changes a session's visibility in the caller's transaction and

@@ -29,6 +29,36 @@ func TestUpdateChangesOnlyGivenFields(t *testing.T) {
 	assert.Equal(t, oapi.SessionVisibilityCrew, actual.Visibility)
 }
 
+func TestChangeOfSportMovesSegmentAndBests(t *testing.T) {
+	_, ana := setUpAthlete(t)
+	path := sessiontest.GetPath(newRun(1, 5000, 1000).Send(ana).ID)
+
+	actual := apitest.Decode[oapi.Session](ana.Patch(path, apitest.JSON{"sport": "ride"}))
+
+	assert.Equal(t, oapi.SportRide, actual.Sport)
+	assert.Equal(t, []oapi.Segment{{Mode: oapi.SportRide, EndS: 1000, DistanceM: 5000, MovingTimeS: 1000}}, actual.Segments)
+	bests := listBests(ana)
+	require.Len(t, bests, 1)
+	assert.EqualValues(t, "ride", bests[0].Sport)
+}
+
+func TestRunAtCyclingSpeedIsRankedAsRide(t *testing.T) {
+	_, ana := setUpAthlete(t)
+	stored := newRun(1, 20_000, 2000).Send(ana)
+	require.False(t, stored.IsPlausible)
+
+	actual := apitest.Decode[oapi.Session](ana.Patch(sessiontest.GetPath(stored.ID), apitest.JSON{"sport": "ride"}))
+
+	assert.Equal(t, &oapi.SessionRank{Position: 1, SessionCount: 1}, actual.Rank)
+}
+
+func TestMixedSessionRejectsChangeOfSport(t *testing.T) {
+	_, ana := setUpAthlete(t)
+	stored := sessiontest.NewUpload(tracktest.Run(2000, 600).SwitchMode(track.ModeRide).Move(9000, 900), getStart(1)).Send(ana)
+
+	ana.Patch(sessiontest.GetPath(stored.ID), apitest.JSON{"sport": "walk"}).RequireError(http.StatusConflict, "session_mixed")
+}
+
 func TestTrimOfDriveHomeRestoresRankAndBests(t *testing.T) {
 	_, ana := setUpAthlete(t)
 	stored := sessiontest.NewUpload(tracktest.Run(5000, 1500).Move(9000, 600), getStart(1)).Send(ana)

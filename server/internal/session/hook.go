@@ -15,8 +15,9 @@ type ChangeKind string
 const (
 	// Finished is reported once for each new session.
 	Finished ChangeKind = "finished"
-	// TrackChanged is reported after a trim, and when a more complete recording
-	// of the same effort replaces the track. Every derived value may differ.
+	// TrackChanged is reported after a trim or a change of sport, and when a more
+	// complete recording of the same effort replaces the track. Every derived
+	// value may differ.
 	TrackChanged ChangeKind = "track_changed"
 	// VisibilityChanged is reported when Visibility takes a different value.
 	VisibilityChanged ChangeKind = "visibility_changed"

@@ -50,7 +50,7 @@ function listSessions(storedGoal, localSummaries, sessionWrites) {
     deduplicateSessions([...storedGoal.sessions, ...localSessions])
       .map((session) => applySessionWrites(session, sessionWrites))
       .filter(Boolean)
-      // Only a local session and one with an unsent trim have segments.
+      // Only a local session and one with an unsent trim or sport have segments.
       .map((session) => (session.segments ? toGoalSession(session) : session))
   );
 }

@@ -4,15 +4,15 @@ import { encodePolyline } from '../../track/polyline';
 import { getSessionSubject } from './sessionView';
 
 /** The server recomputes the rank and the efforts, so the old ones are hidden meanwhile. */
+const PENDING_RESULTS = { isPlausible: true, rank: null, bestEfforts: [] };
+
 function getTrimChanges(session, { points, elapsedTimeS, ...totals }) {
   return {
     ...totals,
     endedAt: new Date(Date.parse(session.startedAt) + elapsedTimeS * 1000).toISOString(),
     avgPaceSPerKm: getAveragePaceSPerKm(totals),
     polylines: getSimplifiedLines(points).map(encodePolyline),
-    isPlausible: true,
-    rank: null,
-    bestEfforts: [],
+    ...PENDING_RESULTS,
   };
 }
 
@@ -26,6 +26,12 @@ export function createSessionActions({ localSessions, writeQueue }) {
   return {
     /** @param {{ title?: string, visibility?: string }} changes */
     updateSession: (sessionId, changes) => enqueueEdit('updateSession', sessionId, changes),
+
+    /** `session` must have one segment. */
+    changeSport(session, sport) {
+      const segments = [{ ...session.segments[0], mode: sport }];
+      return enqueueEdit('changeSessionSport', session.id, { sport, segments, ...PENDING_RESULTS });
+    },
 
     /** `trimmedTrack` is the result of `trimTrack`. */
     async trimSession(session, trimmedTrack) {

@@ -13,8 +13,16 @@ export function getSessionSubject(sessionId) {
   return `session:${sessionId}`;
 }
 
+const SESSION_WRITE_TYPES = [
+  'uploadSession',
+  'updateSession',
+  'changeSessionSport',
+  'trimSession',
+  'deleteSession',
+];
+
 export function isSessionWrite({ type }) {
-  return ['uploadSession', 'updateSession', 'trimSession', 'deleteSession'].includes(type);
+  return SESSION_WRITE_TYPES.includes(type);
 }
 
 /** Gives a session that is only on the phone the shape of a stored one. */

@@ -43,6 +43,16 @@ export const sessionWrites = {
       }),
   },
 
+  changeSessionSport: {
+    getTitle: () => i18n.t('sessions.writes.sport'),
+    send: ({ sessionId, changes }, account) =>
+      sendEdit(sessionId, account, {
+        method: 'PATCH',
+        url: `/sessions/${sessionId}`,
+        data: { sport: changes.sport },
+      }),
+  },
+
   trimSession: {
     getTitle: () => i18n.t('sessions.writes.trim'),
     send: ({ sessionId, changes }, account) =>

@@ -22,6 +22,7 @@ import { Highlights } from './Highlights';
 import { NewBestCards } from './NewBestCards';
 import { RecordingNote } from './RecordingNote';
 import { RenameButton } from './RenameButton';
+import { SportRow } from './SportRow';
 import { StatusNotice } from './StatusNotice';
 import { TrimRow } from './TrimRow';
 import { VisibilityControl } from './VisibilityControl';
@@ -53,6 +54,7 @@ export function SummaryContent({ session, onDiscardStart }) {
         <VisibilityControl session={session} />
         <View>
           <SessionRouteRows session={session} />
+          {segments.length === 1 && <SportRow session={session} />}
           {canTrim && (
             <TrimRow
               session={session}
