@@ -32,16 +32,11 @@ test('a personal best', async ({ openApp, capture }) => {
   await scrollToCenter(getButton(page, 'Discard session'));
   await capture('actions');
 
-  await page.getByRole('button', { name: 'Change sport' }).click();
-  await page.getByRole('dialog').getByRole('radio', { name: 'Ride' }).click();
-  await capture('sport');
-  await getButton(page, 'Cancel').click();
-
   await getButton(page, 'Discard session').click();
   await capture('discard');
 });
 
-test('upload states and trim', async ({ openApp, capture }) => {
+test('upload states and corrections', async ({ openApp, capture }) => {
   const device = await openApp({ user: await createUser() });
   const { page, fakes } = device;
   await fakes.network.setOnline(false);
@@ -64,6 +59,11 @@ test('upload states and trim', async ({ openApp, capture }) => {
 
   await getButton(page, 'Trim').click();
   await capture('trim');
+  await getButton(page, 'Cancel').click();
+
+  await page.getByRole('button', { name: 'Change sport' }).click();
+  await page.getByRole('dialog').getByRole('radio', { name: 'Ride' }).click();
+  await capture('sport');
 });
 
 test('loading and long values', async ({ openApp, capture }) => {
