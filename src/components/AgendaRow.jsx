@@ -32,7 +32,7 @@ export function AgendaRow({
     <Row gap={10}>
       <View accessible aria-label={formatDate(date, 'EEEE d MMMM')} style={styles.date}>
         <Text variant="title">{formatDate(date, 'd')}</Text>
-        <Text variant="overline" color="muted" maxFontSizeMultiplier={1.15}>
+        <Text variant="overline" color="muted" isDense>
           {formatDate(date, 'EEE')}
         </Text>
       </View>

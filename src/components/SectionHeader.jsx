@@ -11,7 +11,14 @@ export function SectionHeader({ title, note, action }) {
         {title}
       </Text>
       {Boolean(note) && (
-        <Text variant="caption" color="muted" align="right" isTabular style={styles.shrinking}>
+        <Text
+          variant="caption"
+          color="muted"
+          align="right"
+          isTabular
+          isDense
+          style={styles.shrinking}
+        >
           {note}
         </Text>
       )}

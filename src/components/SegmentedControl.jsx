@@ -43,13 +43,7 @@ export function SegmentedControl({
       >
         <View style={[styles.pill, isCompact && styles.compactPill, isSelected && styles.selected]}>
           {option.icon && <option.icon size={16} color={palette[color]} />}
-          <Text
-            variant="label"
-            color={color}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
-            style={styles.title}
-          >
+          <Text variant="label" color={color} numberOfLines={1} isDense style={styles.title}>
             {option.title}
           </Text>
         </View>

@@ -46,6 +46,7 @@ export function StatRow({ stats, fontSize = 32, style }) {
           <Text
             variant="caption"
             color="muted"
+            isDense
             style={[styles.label, isNarrow && styles.narrowLabel]}
           >
             {label}

@@ -30,7 +30,7 @@ export function Tag({ title, icon: Icon, dotColor, color = 'neutral', style }) {
     >
       {dotColor && <View style={[styles.dot, { backgroundColor: dotColor }]} />}
       {Icon && <Icon size={13} strokeWidth={2.5} color={foreground} />}
-      <Text variant="tag" numberOfLines={1} style={[styles.title, { color: foreground }]}>
+      <Text variant="tag" isDense numberOfLines={1} style={[styles.title, { color: foreground }]}>
         {title}
       </Text>
     </View>

@@ -3,6 +3,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** `joinDetails` with no-break spaces, so that a line wraps only between two parts. */
+export function joinShortDetails(...parts) {
+  return joinDetails(...parts.map((part) => part && part.replaceAll(' ', '\u00A0')));
+}
+
 /** `MR` for Maya Reyes, `M` for Maya. */
 export function getInitials(name) {
   const words = name.trim().split(/\s+/);

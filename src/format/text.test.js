@@ -1,4 +1,4 @@
-import { getInitials, joinDetails } from './text';
+import { getInitials, joinDetails, joinShortDetails } from './text';
 
 test.each([
   ['Maya Reyes', 'MR'],
@@ -12,4 +12,8 @@ test.each([
 
 test('joins only the details that are present', () => {
   expect(joinDetails('Run', null, '', 'Today')).toBe('Run · Today');
+});
+
+test('short details wrap only at their separators', () => {
+  expect(joinShortDetails('5 km', null, '5:00 /km')).toBe('5\u00A0km · 5:00\u00A0/km');
 });

@@ -27,7 +27,7 @@ function TabButton({ name, isSelected, onPress }) {
   return (
     <Touchable role="tab" aria-selected={isSelected} onPress={onPress} style={styles.tab}>
       <Icon size={23} strokeWidth={isSelected ? 2.4 : 2} color={palettes.dark[color]} />
-      <Text variant="tag" color={color} maxFontSizeMultiplier={1.15} style={styles.tabTitle}>
+      <Text variant="tag" color={color} isDense style={styles.tabTitle}>
         {t(`common.tabs.${name}`)}
       </Text>
     </Touchable>

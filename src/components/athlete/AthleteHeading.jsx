@@ -16,7 +16,7 @@ export function AthleteHeading({ user, createdAt, children }) {
     <Row gap={spacing.md}>
       <Avatar user={user} size={64} />
       <View style={styles.texts}>
-        <Text role="heading" variant={nameVariant} numberOfLines={3}>
+        <Text role="heading" variant={nameVariant} isDense numberOfLines={3}>
           {user.displayName}
         </Text>
         <Text variant="caption" color="muted">

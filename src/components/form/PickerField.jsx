@@ -41,7 +41,7 @@ export function PickerField({
         ]}
       >
         {Icon && <Icon size={18} color={palette.muted} />}
-        <Text color={valueText ? 'text' : 'muted'} numberOfLines={1} style={styles.value}>
+        <Text color={valueText ? 'text' : 'muted'} isDense numberOfLines={1} style={styles.value}>
           {shownText}
         </Text>
         {hasChevron && <ChevronDown size={18} color={palette.muted} />}

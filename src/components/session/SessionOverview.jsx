@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatDate, formatTime } from '../../format/dates';
 import { getLocalStart, getSessionTitle } from '../../format/sessions';
-import { joinDetails } from '../../format/text';
+import { joinShortDetails } from '../../format/text';
 import { MIN_TARGET_SIZE, spacing } from '../../theme/metrics';
 import { Row } from '../Row';
 import { Text } from '../Text';
@@ -17,7 +17,7 @@ export function SessionOverview({ session, titleAction }) {
   return (
     <View>
       <Text variant="overline" color="muted">
-        {joinDetails(t(`common.sports.${session.sport}`), day, formatTime(start))}
+        {joinShortDetails(t(`common.sports.${session.sport}`), day, formatTime(start))}
       </Text>
       <Row style={styles.titleRow}>
         <Text role="heading" variant="headline" style={styles.title}>

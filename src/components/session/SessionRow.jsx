@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDay, formatTime } from '../../format/dates';
 import { formatDuration, formatNumber, formatOrdinal } from '../../format/numbers';
 import { getDistanceFractionDigits, getLocalStart, getSessionTitle } from '../../format/sessions';
-import { joinDetails } from '../../format/text';
+import { joinShortDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 import { radii } from '../../theme/metrics';
 import { Card } from '../Card';
@@ -29,7 +29,7 @@ function SessionStatus({ session }) {
   if (currentBests.length > 0) return <BestTag efforts={currentBests} />;
   if (!rank || rank.sessionCount === 1) return null;
   return (
-    <Text variant="caption" color="muted">
+    <Text variant="caption" color="muted" isDense>
       {t('history.rank', {
         position: formatOrdinal(rank.position),
         total: formatNumber(rank.sessionCount),
@@ -58,13 +58,13 @@ export function SessionRow({ session, routeName = 'SessionSummary' }) {
           <SessionStatus session={session} />
         </Row>
         <Text variant="caption" color="muted">
-          {joinDetails(
+          {joinShortDetails(
             t(`common.sports.${session.sport}`),
             `${formatDay(start)}, ${formatTime(start)}`,
           )}
         </Text>
         <Text variant="label">
-          {joinDetails(
+          {joinShortDetails(
             unitFormat.formatDistanceWithUnit(
               session.distanceM,
               getDistanceFractionDigits(session),

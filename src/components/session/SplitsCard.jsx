@@ -40,7 +40,7 @@ function SplitRow({ split, sport, fastestPaceSPerKm, isFastest }) {
 
   return (
     <Row accessible role="listitem" aria-label={label} gap={spacing.xs}>
-      <Text variant="caption" color="muted" isTabular style={styles.number}>
+      <Text variant="caption" isDense color="muted" isTabular style={styles.number}>
         {split.isComplete ? split.index + 1 : unitFormat.formatDistance(split.distanceM)}
       </Text>
       <ProgressBar
@@ -49,10 +49,10 @@ function SplitRow({ split, sport, fastestPaceSPerKm, isFastest }) {
         height={10}
         style={styles.bar}
       />
-      <Text variant="row" align="right" isTabular style={styles.pace}>
+      <Text variant="row" isDense align="right" isTabular style={styles.pace}>
         {unitFormat.formatPace(paceSPerKm, sport)}
       </Text>
-      <Text variant="caption" color="muted" align="right" isTabular style={styles.gain}>
+      <Text variant="caption" isDense color="muted" align="right" isTabular style={styles.gain}>
         +{unitFormat.formatElevation(split.elevGainM)}
       </Text>
     </Row>

@@ -10,7 +10,7 @@ export function OfflineBanner({ bottomInset }) {
   return (
     <View role="status" style={[styles.banner, { paddingBottom: Math.max(bottomInset, 6) }]}>
       <CloudOff size={14} color={colors.white} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" isDense style={styles.text}>
         {t('common.offline')}
       </Text>
     </View>

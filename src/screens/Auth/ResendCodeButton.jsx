@@ -42,7 +42,7 @@ export function ResendCodeButton({ email }) {
   }
 
   return isWaiting ? (
-    <Text variant="caption" color="muted" isTabular>
+    <Text variant="caption" isDense color="muted" isTabular>
       {t('auth.reset.resendIn', { count: remainingS })}
     </Text>
   ) : (

@@ -39,12 +39,12 @@ export function ComparisonRow({ row, topRow, sport }) {
       onPress={() => navigation.navigate('Athlete', { userId: user.id })}
       style={[styles.row, isOwn && styles.ownRow]}
     >
-      <Text variant="caption" color="muted" align="center" isTabular style={styles.rank}>
+      <Text variant="caption" isDense color="muted" align="center" isTabular style={styles.rank}>
         {rank ?? MISSING_VALUE}
       </Text>
       <Avatar user={user} size={34} />
       <View style={styles.member}>
-        <Text variant="label" numberOfLines={1}>
+        <Text variant="label" isDense numberOfLines={1}>
           {name}
         </Text>
         <ProgressBar
@@ -56,6 +56,7 @@ export function ComparisonRow({ row, topRow, sport }) {
       </View>
       <Text
         variant="row"
+        isDense
         color={rank === null ? 'muted' : 'text'}
         align="right"
         isTabular
@@ -63,7 +64,7 @@ export function ComparisonRow({ row, topRow, sport }) {
       >
         {unitFormat.formatDistance(distanceM, 1)}
       </Text>
-      <Text variant="caption" color="muted" align="right" isTabular style={styles.pace}>
+      <Text variant="caption" isDense color="muted" align="right" isTabular style={styles.pace}>
         {unitFormat.formatPace(bestPaceSPerKm, sport)}
       </Text>
     </Touchable>

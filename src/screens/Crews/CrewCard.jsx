@@ -20,12 +20,15 @@ export function CrewCard({ crew, tag, style, ...cardProps }) {
       <View>
         <Text
           variant="section"
+          isDense
           numberOfLines={3}
           style={[styles.name, isNarrow && styles.narrowName]}
         >
           {crew.name}
         </Text>
-        <Text variant="caption">{formatMemberCount(crew)}</Text>
+        <Text variant="caption" isDense>
+          {formatMemberCount(crew)}
+        </Text>
         <Tag title={formatCrewAccess(crew)} {...tag} style={styles.tag} />
       </View>
     </Card>

@@ -4,7 +4,7 @@ import { StatRow } from '../../components/StatRow';
 import { Text } from '../../components/Text';
 import { formatDay, formatTime } from '../../format/dates';
 import { formatDuration } from '../../format/numbers';
-import { joinDetails } from '../../format/text';
+import { joinShortDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 
 const MAX_HEADLINE_LENGTH = 32;
@@ -32,7 +32,7 @@ export function EventHeading({ event, route }) {
     <>
       <View style={styles.titles}>
         <Text variant="overline" color={isCancelled ? 'danger' : 'accent'}>
-          {joinDetails(
+          {joinShortDetails(
             t(
               isCancelled
                 ? 'events.tags.cancelled'

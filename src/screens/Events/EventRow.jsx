@@ -4,7 +4,7 @@ import { Tag } from '../../components/Tag';
 import { getEventPhase, getMeetingPoint, getRemainingCapacity } from '../../data/events';
 import { formatTime } from '../../format/dates';
 import { formatDistanceAway, formatLaterMonth } from '../../format/events';
-import { joinDetails } from '../../format/text';
+import { joinShortDetails } from '../../format/text';
 import { useUnitFormat } from '../../format/useUnitFormat';
 
 export const EVENT_ROW_HEIGHT = 65;
@@ -19,10 +19,8 @@ function getTagName(event) {
   return getRemainingCapacity(event) === 0 ? 'full' : null;
 }
 
-/** Joins the first details, with no-break spaces so that a line wraps only between two of them. */
 function formatEventDetails(details) {
-  const shownDetails = details.filter(Boolean).slice(0, MAX_DETAIL_COUNT);
-  return joinDetails(...shownDetails.map((detail) => detail.replaceAll(' ', '\u00A0')));
+  return joinShortDetails(...details.filter(Boolean).slice(0, MAX_DETAIL_COUNT));
 }
 
 /** With the user's `position`, it shows how far away the event is instead of how long it is. */

@@ -54,12 +54,7 @@ export function BarChart({ bars }) {
             color={value > 0 ? color : palette.track}
             delayMs={index * STAGGER_DELAY_MS}
           />
-          <Text
-            variant="tag"
-            color={isCurrent ? 'accent' : 'muted'}
-            align="center"
-            maxFontSizeMultiplier={1.15}
-          >
+          <Text variant="tag" color={isCurrent ? 'accent' : 'muted'} align="center" isDense>
             {title}
           </Text>
         </View>

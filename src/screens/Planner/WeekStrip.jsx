@@ -33,15 +33,11 @@ function DayButton({ date, entries, isToday, isSelected, onPress }) {
       onPress={onPress}
       style={styles.day}
     >
-      <Text variant="tag" color="muted" maxFontSizeMultiplier={1.3}>
+      <Text variant="tag" color="muted" isDense>
         {formatDate(date, 'EEEEE')}
       </Text>
       <View style={[styles.disc, isToday && styles.today, isSelected && styles.selected]}>
-        <Text
-          variant="button"
-          color={isSelected ? 'inverse' : unselectedColor}
-          maxFontSizeMultiplier={1.3}
-        >
+        <Text variant="button" color={isSelected ? 'inverse' : unselectedColor} isDense>
           {formatDate(date, 'd')}
         </Text>
       </View>

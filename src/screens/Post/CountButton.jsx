@@ -13,7 +13,7 @@ export function CountButton({ icon, count, isActive = false, ...touchableProps }
     <Touchable style={styles.target} {...touchableProps}>
       <View style={[styles.pill, isActive && styles.activePill]}>
         {icon}
-        <Text variant="label" isTabular maxFontSizeMultiplier={1.3}>
+        <Text variant="label" isTabular isDense>
           {formatNumber(count)}
         </Text>
       </View>

@@ -21,10 +21,10 @@ export function PostAuthor({ post: { user, session, createdAt, crewName } }) {
     >
       <Avatar user={user} />
       <View style={styles.texts}>
-        <Text variant="row" numberOfLines={1}>
+        <Text variant="row" isDense numberOfLines={1}>
           {user.displayName}
         </Text>
-        <Text variant="caption" numberOfLines={1} style={styles.details}>
+        <Text variant="caption" isDense numberOfLines={1} style={styles.details}>
           {joinDetails(t(`common.sports.${session.sport}`), formatTimeAgo(createdAt), crewName)}
         </Text>
       </View>

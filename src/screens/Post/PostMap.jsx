@@ -38,7 +38,7 @@ export const PostMap = memo(function PostMap({ session: { polylines, sport, isCl
       {isClipped && (
         <Row gap={spacing.xs} style={styles.note}>
           <Shield size={13} strokeWidth={2.5} color={mapColors.route} />
-          <Text variant="tag" color="accent" maxFontSizeMultiplier={1.2}>
+          <Text variant="tag" color="accent" isDense>
             {t(isFullyClipped ? 'feed.post.fullyClipped' : 'feed.post.clipped')}
           </Text>
         </Row>

@@ -8,8 +8,10 @@ export function ProfileTile({ artwork, title, subtitle, onPress }) {
     <Card onPress={onPress} style={styles.tile}>
       {artwork}
       <View>
-        <Text variant="row">{title}</Text>
-        <Text variant="caption" color="muted">
+        <Text variant="row" isDense>
+          {title}
+        </Text>
+        <Text variant="caption" isDense color="muted">
           {subtitle}
         </Text>
       </View>

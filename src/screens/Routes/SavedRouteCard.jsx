@@ -50,10 +50,10 @@ export function SavedRouteCard({ route }) {
             )}
           </Row>
           <View style={styles.texts}>
-            <Text variant="button" numberOfLines={2}>
+            <Text variant="button" isDense numberOfLines={2}>
               {route.name}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" isDense color="muted">
               {size}
             </Text>
           </View>
