@@ -3,6 +3,7 @@ package privacy
 import (
 	"fmt"
 	"math"
+	"slices"
 
 	"github.com/twpayne/go-polyline"
 
@@ -58,11 +59,11 @@ func DecodePolylines(polylines ...string) (track.Track, error) {
 		if err != nil {
 			return nil, fmt.Errorf("decode polyline %d: %w", lineIndex, err)
 		}
-		line := make(track.Track, len(coordinates)/2)
-		for index := range line {
-			line[index] = track.Point{Lat: coordinates[2*index], Lng: coordinates[2*index+1], StartsLine: index == 0}
+		pointCount := len(coordinates) / 2
+		points = slices.Grow(points, pointCount)
+		for index := range pointCount {
+			points = append(points, track.Point{Lat: coordinates[2*index], Lng: coordinates[2*index+1], StartsLine: index == 0})
 		}
-		points = append(points, line...)
 	}
 	return points, nil
 }

@@ -102,10 +102,10 @@ func matchSession(db *gorm.DB, source *model.Session, condition clause.Expr) ([]
 		return nil, err
 	}
 	candidates, err := listCoveredRoutes(db, source, points, condition)
-	if err != nil {
+	if err != nil || len(candidates) == 0 {
 		return nil, err
 	}
-	segments := points.SplitSegments(session.ToTrackSegments(source.Segments))
+	matcher := matching.NewMatcher(points.SplitSegments(session.ToTrackSegments(source.Segments)))
 	var times []routeTime
 	for _, candidate := range candidates {
 		line, err := privacy.DecodePolylines(candidate.Polyline)
@@ -113,7 +113,7 @@ func matchSession(db *gorm.DB, source *model.Session, condition clause.Expr) ([]
 			return nil, err
 		}
 		route := matching.Route{Line: line, Sport: candidate.Sport, DistanceM: candidate.DistanceM}
-		if timeS, isMatched := matching.FindFastestPass(route, segments); isMatched {
+		if timeS, isMatched := matcher.FindFastestPass(route); isMatched {
 			times = append(times, routeTime{candidate.ID, timeS})
 		}
 		if len(times) == maxMatchCount {

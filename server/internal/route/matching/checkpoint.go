@@ -12,7 +12,6 @@ import (
 const (
 	minCheckpointSpacingM = 20
 	maxCheckpointCount    = 201
-	metersPerDegree       = orb.EarthRadius * math.Pi / 180
 )
 
 // BuildCheckpoints returns evenly spaced coordinates from the first point of line to its last.
@@ -51,9 +50,8 @@ func interpolatePoint(from, to track.Point, fraction float64) track.Point {
 	}
 }
 
-// checkpointGrid is a spatial index of checkpoints on a plane whose unit is the meter.
+// checkpointGrid is a spatial index of projected checkpoints.
 type checkpointGrid struct {
-	originLng float64
 	positions []orb.Point
 	// indexesByCell lists, in ascending order, the checkpoints within ToleranceM of each cell.
 	indexesByCell map[cell][]int
@@ -66,10 +64,10 @@ func findCell(x, y float64) cell {
 	return cell{int32(math.Floor(x / sizeM)), int32(math.Floor(y / sizeM))}
 }
 
-func newCheckpointGrid(checkpoints track.Track) *checkpointGrid {
-	grid := &checkpointGrid{originLng: checkpoints[0].Lng, indexesByCell: map[cell][]int{}}
+func newCheckpointGrid(checkpoints track.Track, projection projection) *checkpointGrid {
+	grid := &checkpointGrid{indexesByCell: make(map[cell][]int, 4*len(checkpoints))}
 	for index, checkpoint := range checkpoints {
-		position := grid.projectPoint(checkpoint)
+		position := projection.projectPoint(checkpoint)
 		grid.positions = append(grid.positions, position)
 		first := findCell(position.X()-ToleranceM, position.Y()-ToleranceM)
 		for _, offset := range []cell{{0, 0}, {0, 1}, {1, 0}, {1, 1}} {
@@ -78,12 +76,6 @@ func newCheckpointGrid(checkpoints track.Track) *checkpointGrid {
 		}
 	}
 	return grid
-}
-
-// projectPoint uses the sinusoidal projection, whose scale is right at every latitude of a long route.
-func (g *checkpointGrid) projectPoint(point track.Point) orb.Point {
-	lngOffset := math.Remainder(point.Lng-g.originLng, 360)
-	return orb.Point{lngOffset * math.Cos(point.Lat*math.Pi/180) * metersPerDegree, point.Lat * metersPerDegree}
 }
 
 // visitNear calls visit with the index of each checkpoint within ToleranceM, in ascending order.

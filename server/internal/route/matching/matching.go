@@ -6,8 +6,6 @@ import (
 	"math"
 	"slices"
 
-	"github.com/paulmach/orb"
-
 	"paceflock/server/internal/track"
 )
 
@@ -21,16 +19,9 @@ const (
 	// maxLengthRatio rejects several reversed laps, which also visit a loop's checkpoints in order.
 	maxLengthRatio = 1.5
 
-	sampleSpacingM = 10
 	// maxStepCount bounds the search, which is quadratic when route and track both have many laps.
 	maxStepCount = 20_000_000
 )
-
-// sample is a point of a track with its position on the plane of a checkpointGrid.
-type sample struct {
-	track.Point
-	position orb.Point
-}
 
 // Route is what a track is matched against.
 type Route struct {
@@ -40,15 +31,35 @@ type Route struct {
 	DistanceM float64
 }
 
+// Matcher compares one track with any number of routes.
+type Matcher struct {
+	projection projection
+	segments   []sampledSegment
+}
+
+type sampledSegment struct {
+	track.SegmentTrack
+	samples []sample
+}
+
+// NewMatcher samples segments, each of which must have a point.
+func NewMatcher(segments []track.SegmentTrack) *Matcher {
+	m := &Matcher{projection: projection{originLng: segments[0].Points[0].Lng}}
+	for _, segment := range segments {
+		m.segments = append(m.segments, sampledSegment{segment, m.projection.sampleTrack(segment.Points)})
+	}
+	return m
+}
+
 // FindFastestPass returns the elapsed time, in whole seconds, of the fastest pass along route that
 // lies within one segment of its sport.
-func FindFastestPass(route Route, segments []track.SegmentTrack) (timeS int, isMatched bool) {
+func (m *Matcher) FindFastestPass(route Route) (timeS int, isMatched bool) {
 	checkpoints := BuildCheckpoints(route.Line)
-	search := passSearch{grid: newCheckpointGrid(checkpoints), lengthM: min(route.DistanceM, checkpoints.Last().DistanceM)}
+	search := passSearch{grid: newCheckpointGrid(checkpoints, m.projection), lengthM: min(route.DistanceM, checkpoints.Last().DistanceM)}
 	bestTimeS := math.Inf(1)
-	for _, segment := range segments {
+	for _, segment := range m.segments {
 		if segment.Mode == route.Sport && segment.DistanceM >= search.lengthM*minLengthRatio {
-			bestTimeS = min(bestTimeS, search.findFastestTimeS(search.sampleTrack(segment.Points)))
+			bestTimeS = min(bestTimeS, search.findFastestTimeS(segment.samples))
 		}
 	}
 	if math.IsInf(bestTimeS, 1) {
@@ -61,24 +72,6 @@ type passSearch struct {
 	grid      *checkpointGrid
 	lengthM   float64
 	stepCount int
-}
-
-// sampleTrack subdivides long edges, so that a sparse track visits the checkpoints between its points.
-func (s *passSearch) sampleTrack(points track.Track) []sample {
-	maxAddedCount := int((points.Last().DistanceM - points[0].DistanceM) / sampleSpacingM)
-	samples := make([]sample, 0, len(points)+maxAddedCount)
-	for index, to := range points {
-		if index > 0 && !to.StartsLine {
-			from := points[index-1]
-			partCount := math.Ceil((to.DistanceM - from.DistanceM) / sampleSpacingM)
-			for part := 1.0; part < partCount; part++ {
-				point := interpolatePoint(from, to, part/partCount)
-				samples = append(samples, sample{point, s.grid.projectPoint(point)})
-			}
-		}
-		samples = append(samples, sample{to, s.grid.projectPoint(to)})
-	}
-	return samples
 }
 
 // findFastestTimeS returns +Inf when samples hold no pass.

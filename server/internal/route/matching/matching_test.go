@@ -40,7 +40,7 @@ func buildOutAndBack() *tracktest.Builder {
 
 func findPass(route, recording *tracktest.Builder) (timeS int, isMatched bool) {
 	target := matching.Route{Line: route.Points, Sport: track.ModeRun, DistanceM: route.Points.Last().DistanceM}
-	return matching.FindFastestPass(target, recording.SplitSegments())
+	return matching.NewMatcher(recording.SplitSegments()).FindFastestPass(target)
 }
 
 // addNoise moves each point by an error of 5 m on both axes, and keeps the measured distance.
