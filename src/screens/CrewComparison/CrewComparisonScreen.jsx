@@ -55,12 +55,12 @@ function Comparison({ crew }) {
       </ChipRow>
       {rows.length > 0 && (
         <Row isSpread>
-          <Text variant="overline" color="muted">
+          <Text variant="overline" color="muted" isDense>
             {t('crews.comparison.participation', {
               count: rows.filter((row) => row.rank !== null).length,
             })}
           </Text>
-          <Text variant="caption" color="muted" align="right" style={styles.columns}>
+          <Text variant="caption" color="muted" align="right" isDense style={styles.columns}>
             {t(columnsKey, { unit: unitFormat.distanceUnit })}
           </Text>
         </Row>
