@@ -105,7 +105,7 @@ test('a new time reaches an attendee as a push that opens the event', async ({ o
     .toMatchObject([{ title: 'New time: Social 5K' }]);
   const [push] = await fakes.notifications.listDisplayed();
   await fakes.notifications.openNotification(push.id);
-  await expect(page.getByText(/Public run .* 10:45/)).toBeVisible();
+  await expect(page.getByText(/Public\srun .* 10:45/)).toBeVisible();
 });
 
 test('with location denied, Events links to Settings and loads on return', async ({ openApp }) => {

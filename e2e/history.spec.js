@@ -65,7 +65,7 @@ test('sport and month filters narrow the list and its totals', async ({ openApp 
   await page.getByRole('button', { name: 'April 2025' }).click();
 
   await expect(page.getByRole('heading', { name: '2.0 km in Apr 2025' })).toBeVisible();
-  await expect(getSessionRows(page)).toHaveText([/2\.00 km/]);
+  await expect(getSessionRows(page)).toHaveText([/2\.00\skm/]);
 });
 
 test('scrolling loads older sessions', async ({ openApp }) => {
@@ -99,5 +99,5 @@ test('a filter that was never loaded works offline', async ({ openApp }) => {
 
   await device.page.getByRole('radio', { name: 'Ride' }).click();
 
-  await expect(getSessionRows(device.page)).toHaveText([/4\.00 km/]);
+  await expect(getSessionRows(device.page)).toHaveText([/4\.00\skm/]);
 });

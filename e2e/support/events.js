@@ -1,11 +1,12 @@
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { addDays } from 'date-fns/addDays';
+import { startOfHour } from 'date-fns/startOfHour';
 
-/** Hosts a public 5K that starts in two days. `fields` takes those of `POST /events`. */
+/** Hosts a public 5K that starts in two days, on the hour. `fields` takes those of `POST /events`. */
 export function createEvent(host, fields) {
   return host.api.post('/events', {
     title: 'Social 5K',
     sport: 'run',
-    startAt: new Date(Date.now() + 2 * DAY_MS),
+    startAt: startOfHour(addDays(new Date(), 2)),
     // Far from the demo city, whose nearby list other tests read.
     meetLat: 10,
     meetLng: 10,
