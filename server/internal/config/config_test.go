@@ -1,6 +1,8 @@
 package config_test
 
 import (
+	"os"
+	"path/filepath"
 	"strings"
 	"testing"
 
@@ -48,4 +50,16 @@ func TestErrorNamesVariableBelowItsMinimum(t *testing.T) {
 
 		assert.ErrorContains(t, err, name)
 	}
+}
+
+func TestAppleKeyIsReadFromItsFile(t *testing.T) {
+	keyPath := filepath.Join(t.TempDir(), "key.p8")
+	require.NoError(t, os.WriteFile(keyPath, []byte("contents"), 0o600))
+	environment := newEnvironment()
+	environment["APPLE_PRIVATE_KEY_FILE"] = keyPath
+
+	cfg, err := config.Load(environment)
+
+	require.NoError(t, err)
+	assert.Equal(t, "contents", cfg.Apple.PrivateKeyPEM)
 }

@@ -127,6 +127,9 @@ func TestEntryIsRemovedWithItsEvidence(t *testing.T) {
 		"visibility lowered": func(run oapi.Session) {
 			f.ben.Patch(sessiontest.GetPath(run.ID), apitest.JSON{"visibility": "crew"}).RequireStatus(http.StatusOK)
 		},
+		"sport changed": func(run oapi.Session) {
+			f.ben.Patch(sessiontest.GetPath(run.ID), apitest.JSON{"sport": "ride"}).RequireStatus(http.StatusOK)
+		},
 		"deleted": func(run oapi.Session) { f.ben.Delete(sessiontest.GetPath(run.ID)).RequireStatus(http.StatusNoContent) },
 		"trimmed": func(run oapi.Session) { trimSession(f.ben, run, 5*time.Minute) },
 	}
