@@ -91,7 +91,7 @@ function estimateAltitudeNoiseM(samples, index) {
 
 /**
  * Returns the smoothed altitude of `samples[index]`, or null when it has none. The window grows with
- * the noise, so a barometer keeps its small hills and GPS altitude invents none.
+ * the noise, so a barometer keeps its small hills and GPS altitude is smoothed most.
  */
 export function smoothAltitude(samples, index) {
   if (samples[index].altM === null) return null;
